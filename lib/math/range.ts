@@ -1,0 +1,16 @@
+/** A closed interval: both ends are included. */
+export interface Range<Value = number> {
+  min: Value;
+  max: Value;
+}
+
+export function isInRange<Value extends number | string>(
+  value: Value,
+  range: Range<Value>,
+): boolean {
+  return value >= range.min && value <= range.max;
+}
+
+export function clampToRange(value: number, range: Range): number {
+  return Math.min(Math.max(value, range.min), range.max);
+}
