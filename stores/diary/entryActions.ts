@@ -1,0 +1,172 @@
+import { getCalendarDate } from '@/lib/dates/calendarDate';
+import { createEntries, reviseEntry, type EntryDraft } from '@/lib/diary/entryFactory';
+import { getEntriesBetween } from '@/lib/diary/entryList';
+import {
+  findDuplicateEntry,
+  MAX_TOTAL_ENTRIES,
+  partitionMeasurements,
+  type EntryError,
+  type MeasurementPartition,
+} from '@/lib/diary/entryRules';
+import type { Entry, EntrySource, Measurement } from '@/lib/diary/types';
+import type { Writer } from '@/storage/database';
+
+import {
+  countAllEntries,
+  runOnDiary,
+  type Diary,
+  type DiaryDependencies,
+  type DiaryFailure,
+  type DiaryWriteResult,
+} from './diaryState';
+import { writeEntryChanges, writeEntryReplacement, type ProgressListener } from './entryWrites';
+
+export type SaveEntryResult =
+  /** `previousEntry` is the version that `entry` replaced, or null if `entry` is new. */
+  | { status: 'saved'; entry: Entry; previousEntry: Entry | null }
+  | { status: EntryError | 'duplicate' | 'totalLimitReached' }
+  | DiaryFailure;
+
+export type AddEntriesResult =
+  | { status: 'saved'; addedEntries: Entry[]; duplicateCount: number; rejectedCount: number }
+  | { status: 'totalLimitReached' }
+  | DiaryFailure;
+
+export interface AddEntriesOptions {
+  source: EntrySource;
+  onProgress?: ProgressListener;
+}
+
+export interface EntryActions {
+  /** Adds a manual entry. A duplicate with another height corrects the existing entry instead. */
+  saveEntry: (profileId: string, measurement: Measurement) => Promise<SaveEntryResult>;
+  updateEntry: (
+    profileId: string,
+    entryId: string,
+    measurement: Measurement,
+  ) => Promise<SaveEntryResult>;
+  /** Reinserts a deleted entry with its id and position. */
+  restoreEntry: (entry: Entry) => Promise<SaveEntryResult>;
+  /** Adds the drafts that `partitionMeasurements` accepts. A failure keeps the months already written. */
+  addEntries: (
+    profileId: string,
+    drafts: readonly EntryDraft[],
+    options: AddEntriesOptions,
+  ) => Promise<AddEntriesResult>;
+  deleteEntries: (profileId: string, entryIds: readonly string[]) => Promise<DiaryWriteResult>;
+}
+
+export function createEntryActions(dependencies: DiaryDependencies): EntryActions {
+  const { store, getCurrentTime, createId } = dependencies;
+
+  function partitionDrafts(
+    { profile, entries }: Diary,
+    drafts: readonly EntryDraft[],
+  ): MeasurementPartition<EntryDraft> {
+    return partitionMeasurements(drafts, {
+      profile,
+      entries,
+      currentDate: getCalendarDate(getCurrentTime()),
+    });
+  }
+
+  function findRejection(
+    diary: Diary,
+    measurement: Measurement,
+  ): EntryError | 'duplicate' | undefined {
+    const { duplicates, rejected } = partitionDrafts(diary, [measurement]);
+    return duplicates.length > 0 ? 'duplicate' : rejected[0]?.error;
+  }
+
+  function exceedsTotalLimit(addedCount: number): boolean {
+    return countAllEntries(store.getState()) + addedCount > MAX_TOTAL_ENTRIES;
+  }
+
+  function buildEntries(
+    { profile, entries }: Diary,
+    drafts: readonly EntryDraft[],
+    source: EntrySource,
+  ): Entry[] {
+    return createEntries(drafts, {
+      profileId: profile.id,
+      entries,
+      source,
+      currentTime: getCurrentTime(),
+      createId,
+    });
+  }
+
+  async function insertEntry(diary: Diary, writer: Writer, entry: Entry): Promise<SaveEntryResult> {
+    const rejection = findRejection(diary, entry);
+    if (rejection) return { status: rejection };
+    if (exceedsTotalLimit(1)) return { status: 'totalLimitReached' };
+    await writeEntryChanges({ store, writer, diary }, { added: [entry] });
+    return { status: 'saved', entry, previousEntry: null };
+  }
+
+  async function replaceEntry(
+    diary: Diary,
+    writer: Writer,
+    previousEntry: Entry,
+    measurement: Measurement,
+  ): Promise<SaveEntryResult> {
+    const dayEntries = getEntriesBetween(
+      diary.entries,
+      measurement.measuredAt,
+      measurement.measuredAt,
+    );
+    const otherEntries = dayEntries.filter((entry) => entry !== previousEntry);
+    const rejection = findRejection({ ...diary, entries: otherEntries }, measurement);
+    if (rejection) return { status: rejection };
+    const entry = reviseEntry(previousEntry, measurement, getCurrentTime());
+    await writeEntryReplacement({ store, writer, diary }, previousEntry, entry);
+    return { status: 'saved', entry, previousEntry };
+  }
+
+  return {
+    saveEntry: (profileId, measurement) =>
+      runOnDiary(dependencies, profileId, (diary, writer) => {
+        const duplicate = findDuplicateEntry(diary.entries, measurement);
+        if (duplicate && duplicate.heightCm !== measurement.heightCm) {
+          return replaceEntry(diary, writer, duplicate, measurement);
+        }
+        const [entry] = buildEntries(diary, [measurement], 'manual') as [Entry];
+        return insertEntry(diary, writer, entry);
+      }),
+
+    updateEntry: (profileId, entryId, measurement) =>
+      runOnDiary<SaveEntryResult>(dependencies, profileId, async (diary, writer) => {
+        const previousEntry = diary.entries.findLast((entry) => entry.id === entryId);
+        return previousEntry
+          ? replaceEntry(diary, writer, previousEntry, measurement)
+          : { status: 'notFound' };
+      }),
+
+    restoreEntry: (entry) =>
+      runOnDiary(dependencies, entry.profileId, (diary, writer) =>
+        insertEntry(diary, writer, entry),
+      ),
+
+    addEntries: (profileId, drafts, { source, onProgress }) =>
+      runOnDiary<AddEntriesResult>(dependencies, profileId, async (diary, writer) => {
+        const { accepted, duplicates, rejected } = partitionDrafts(diary, drafts);
+        if (exceedsTotalLimit(accepted.length)) return { status: 'totalLimitReached' };
+        const addedEntries = buildEntries(diary, accepted, source);
+        await writeEntryChanges({ store, writer, diary }, { added: addedEntries }, onProgress);
+        return {
+          status: 'saved',
+          addedEntries,
+          duplicateCount: duplicates.length,
+          rejectedCount: rejected.length,
+        };
+      }),
+
+    deleteEntries: (profileId, entryIds) =>
+      runOnDiary<DiaryWriteResult>(dependencies, profileId, async (diary, writer) => {
+        const removedIds = new Set(entryIds);
+        const removed = diary.entries.filter((entry) => removedIds.has(entry.id));
+        await writeEntryChanges({ store, writer, diary }, { removed });
+        return { status: 'saved' };
+      }),
+  };
+}

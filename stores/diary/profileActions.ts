@@ -1,0 +1,169 @@
+import { getCalendarDate } from '@/lib/dates/calendarDate';
+import { getNextTimestamp } from '@/lib/diary/entryFactory';
+import { findEntriesOutsideAgeRange } from '@/lib/diary/entryRules';
+import {
+  findBirthDateError,
+  findNameError,
+  isSameProfile,
+  type BirthDateError,
+  type NameError,
+} from '@/lib/diary/profileRules';
+import type { Profile, ProfileDetails } from '@/lib/diary/types';
+import type { Writer } from '@/storage/database';
+import { removeDiary, writeProfile } from '@/storage/diaryStorage';
+
+import {
+  findOwnerDiary,
+  runOnDiary,
+  updateDiaryState,
+  type DiaryDependencies,
+  type DiaryFailure,
+  type DiaryWriteResult,
+} from './diaryState';
+import { writeEntryChanges } from './entryWrites';
+
+type DetailsError = NameError | BirthDateError | 'duplicateProfile';
+
+export type SaveProfileResult =
+  | { status: 'saved'; profile: Profile }
+  | { status: DetailsError | 'kindLocked' | 'entriesOutsideAgeRange' }
+  | DiaryFailure;
+
+export type HealthLinkResult = DiaryWriteResult | { status: 'notDeviceOwner' };
+
+export interface ProfileActions {
+  /** Creates a profile with the default units. A new device owner replaces the previous one. */
+  createProfile: (
+    details: ProfileDetails,
+    options?: { allowsFormerChild: boolean },
+  ) => Promise<SaveProfileResult>;
+  /** Refuses a birth date that puts entries outside the age range unless `deletesEntries` is set. */
+  updateProfile: (
+    profileId: string,
+    details: ProfileDetails,
+    options?: { deletesEntries: boolean },
+  ) => Promise<SaveProfileResult>;
+  deleteProfile: (profileId: string) => Promise<DiaryWriteResult>;
+  setHealthLinked: (profileId: string, healthLinked: boolean) => Promise<HealthLinkResult>;
+}
+
+function normalizeDetails({
+  name,
+  kind,
+  sex,
+  birthDate,
+  isDeviceOwner,
+}: ProfileDetails): ProfileDetails {
+  return {
+    name: name.trim(),
+    kind,
+    sex,
+    birthDate,
+    isDeviceOwner: isDeviceOwner && kind === 'adult',
+  };
+}
+
+export function createProfileActions(dependencies: DiaryDependencies): ProfileActions {
+  const { store, database, settings, getCurrentTime, createId } = dependencies;
+
+  function findDetailsError(
+    details: ProfileDetails,
+    allowsFormerChild: boolean,
+    profileId?: string,
+  ): DetailsError | null {
+    // Import identifies a profile by name, kind and birth date, so two equal ones would merge on restore.
+    const isDuplicate = store
+      .getState()
+      .diaries.some(
+        ({ profile }) =>
+          profile.id !== profileId && isSameProfile(profile, normalizeDetails(details)),
+      );
+    if (isDuplicate) return 'duplicateProfile';
+    const currentDate = getCalendarDate(getCurrentTime());
+    return (
+      findNameError(details.name) ?? findBirthDateError(details, { currentDate, allowsFormerChild })
+    );
+  }
+
+  async function replaceProfile(writer: Writer, profile: Profile): Promise<void> {
+    await writeProfile(writer, profile);
+    updateDiaryState(store, profile.id, { profile });
+  }
+
+  /** Runs before `profile` is written, so that an interruption never leaves two device owners. */
+  async function demotePreviousOwner(writer: Writer, profile: Profile): Promise<void> {
+    const owner = findOwnerDiary(store.getState().diaries)?.profile;
+    if (!profile.isDeviceOwner || !owner || owner.id === profile.id) return;
+    await replaceProfile(writer, { ...owner, isDeviceOwner: false, healthLinked: false });
+  }
+
+  return {
+    createProfile: (details, options) =>
+      database.runExclusive<SaveProfileResult>(async (writer) => {
+        const error = findDetailsError(details, options?.allowsFormerChild ?? false);
+        if (error) return { status: error };
+        const { weightUnit, heightUnit } = settings.getState();
+        const lastCreatedAt = store.getState().diaries.at(-1)?.profile.createdAt;
+        const profile: Profile = {
+          ...normalizeDetails(details),
+          id: createId(),
+          weightUnit,
+          heightUnit,
+          healthLinked: false,
+          heightCm: null,
+          createdAt: getNextTimestamp(getCurrentTime().toISOString(), lastCreatedAt),
+        };
+        await demotePreviousOwner(writer, profile);
+        await writeProfile(writer, profile);
+        const diary = {
+          profile,
+          entries: [],
+          goal: null,
+          staleMonths: [],
+          hasUnreadableEntries: false,
+        };
+        store.setState(({ diaries }) => ({ diaries: [...diaries, diary] }));
+        return { status: 'saved', profile };
+      }),
+
+    updateProfile: (profileId, details, options) =>
+      runOnDiary<SaveProfileResult>(dependencies, profileId, async (diary, writer) => {
+        if (details.kind !== diary.profile.kind && diary.entries.length > 0)
+          return { status: 'kindLocked' };
+        const error = findDetailsError(details, diary.profile.kind === 'child', profileId);
+        if (error) return { status: error };
+        const changesAgeRange =
+          details.kind !== diary.profile.kind || details.birthDate !== diary.profile.birthDate;
+        // Unreadable entries cannot be checked against the new age range.
+        if (changesAgeRange && diary.hasUnreadableEntries) return { status: 'unreadableData' };
+        const removed = findEntriesOutsideAgeRange(diary.entries, details);
+        if (removed.length > 0 && !options?.deletesEntries)
+          return { status: 'entriesOutsideAgeRange' };
+
+        const normalizedDetails = normalizeDetails(details);
+        const healthLinked = diary.profile.healthLinked && normalizedDetails.isDeviceOwner;
+        const profile = { ...diary.profile, ...normalizedDetails, healthLinked };
+        // Entries are removed first, so that no stored entry is ever outside its profile's age range.
+        await writeEntryChanges({ store, writer, diary }, { removed });
+        await demotePreviousOwner(writer, profile);
+        await replaceProfile(writer, profile);
+        return { status: 'saved', profile };
+      }),
+
+    deleteProfile: (profileId) =>
+      runOnDiary<DiaryWriteResult>(dependencies, profileId, async (_diary, writer) => {
+        await removeDiary(writer, profileId);
+        store.setState(({ diaries }) => ({
+          diaries: diaries.filter((diary) => diary.profile.id !== profileId),
+        }));
+        return { status: 'saved' };
+      }),
+
+    setHealthLinked: (profileId, healthLinked) =>
+      runOnDiary<HealthLinkResult>(dependencies, profileId, async ({ profile }, writer) => {
+        if (healthLinked && !profile.isDeviceOwner) return { status: 'notDeviceOwner' };
+        await replaceProfile(writer, { ...profile, healthLinked });
+        return { status: 'saved' };
+      }),
+  };
+}
