@@ -1,4 +1,3 @@
-
 import { waitForDelay } from '@/lib/async/timers';
 import { NO_SUBSCRIPTION, type StoreEntitlement } from '@/lib/entitlement/entitlement';
 import type { Product, ProductId } from '@/lib/entitlement/products';

@@ -1,7 +1,7 @@
 import { ascending, group } from 'd3-array';
 
 import { getCalendarMonth, type CalendarMonth } from '@/lib/dates/calendarDate';
-import type { Entry, Goal, Profile } from '@/lib/diary/types';
+import type { Entry, Goal, Profile, ProfileWithEntries } from '@/lib/diary/types';
 
 import type { Writer } from './database';
 import {
@@ -16,10 +16,7 @@ import { createMonthGuard, isGoal, isProfile } from './schemas';
 import type { Snapshot } from './snapshot';
 
 /** Everything stored for one profile. */
-export interface Diary {
-  profile: Profile;
-  /** Oldest first. */
-  entries: readonly Entry[];
+export interface Diary extends ProfileWithEntries {
   goal: Goal | null;
   /** Months whose stored value still holds the old copy of an entry that moved to another month. */
   staleMonths: readonly CalendarMonth[];

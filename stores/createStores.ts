@@ -5,6 +5,7 @@ import { SETTINGS_KEY } from '@/storage/keys';
 import { isSettings } from '@/storage/schemas';
 
 import { createClockStore, type ClockStore } from './clockStore';
+import { createCsvImportStore, type CsvImportStore } from './csvImportStore';
 import { createDiaryStore, type DiaryStore } from './diary/diaryStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createPersistenceStore, type PersistenceStore } from './persistenceStore';
@@ -16,6 +17,7 @@ export interface Stores {
   settingsStore: RecordStore<Settings>;
   diaryStore: DiaryStore;
   entitlementStore: EntitlementStore;
+  csvImportStore: CsvImportStore;
   clockStore: ClockStore;
   toastStore: ToastStore;
 }
@@ -48,6 +50,7 @@ export function createStores(services: Services): Stores {
     settingsStore,
     diaryStore,
     entitlementStore,
+    csvImportStore: createCsvImportStore(diaryStore),
     clockStore: createClockStore(getCurrentTime),
     toastStore: createToastStore(),
   };

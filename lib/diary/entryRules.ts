@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { isCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
 import { isInRange, type Range } from '@/lib/math/range';
 import { roundHalfUp } from '@/lib/math/rounding';
@@ -5,7 +7,7 @@ import { HEIGHT_LIMITS_CM, WEIGHT_LIMITS_KG } from '@/lib/units/limits';
 
 import { getEntriesBetween } from './entryList';
 import { getEntryDateRange, type AgeDetails } from './profileRules';
-import type { Entry, Measurement } from './types';
+import type { Entry, Measurement, ProfileWithEntries } from './types';
 
 export const MAX_ENTRIES_PER_DAY = 50;
 export const MAX_TOTAL_ENTRIES = 50_000;
@@ -29,6 +31,13 @@ export interface MeasurementPartition<Item extends Measurement> {
   accepted: Item[];
   duplicates: Item[];
   rejected: { measurement: Item; error: EntryError }[];
+}
+
+export function exceedsTotalLimit(
+  diaries: readonly ProfileWithEntries[],
+  addedCount: number,
+): boolean {
+  return sum(diaries, (diary) => diary.entries.length) + addedCount > MAX_TOTAL_ENTRIES;
 }
 
 /** The one duplicate rule for manual, CSV and Health entries: same date, same weight to 0.01 kg. */

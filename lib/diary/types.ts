@@ -52,3 +52,9 @@ export interface Goal {
   startWeightKg: number;
   startDate: CalendarDate;
 }
+
+export interface ProfileWithEntries {
+  profile: Profile;
+  /** Oldest first. */
+  entries: readonly Entry[];
+}

@@ -30,10 +30,7 @@ export function formatPercentile(percentile: number, locale: DeviceLocale): stri
 }
 
 /** Returns the main result: the BMI of an adult, the percentile of a child. */
-export function getAssessmentPart(
-  assessment: Assessment,
-  locale: DeviceLocale,
-): Required<QuantityPart> {
+export function getAssessmentPart(assessment: Assessment, locale: DeviceLocale): QuantityPart {
   return assessment.kind === 'adult'
     ? { value: formatBmi(assessment.bmi, locale), unit: BMI_UNIT }
     : { value: formatPercentile(assessment.percentile, locale), unit: 'percentile' };

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { getAgeYears, getMonthsSinceBirthday } from '@/lib/dates/age';
 import { countDaysBetween, getLocalNoon, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { DateOrder, DeviceLocale } from '@/lib/locale/locale';
+import type { Range } from '@/lib/math/range';
 
 import { formatCount } from './numberFormat';
 
@@ -58,4 +59,9 @@ export function formatAge(
   return yearCount > MAX_AGE_YEARS_WITH_MONTHS || monthCount === 0
     ? yearsText
     : `${yearsText} ${monthsText}`;
+}
+
+export function formatDateRange({ min, max }: Range<CalendarDate>, locale: DeviceLocale): string {
+  const endText = formatDate(max, 'medium', locale);
+  return min === max ? endText : `${formatShortDate(min, max, locale)} – ${endText}`;
 }

@@ -16,11 +16,15 @@ export interface QuantityPart {
   unit?: string;
 }
 
+export function joinQuantityParts(parts: readonly QuantityPart[]): string {
+  return parts.map(({ value, unit }) => (unit ? `${value} ${unit}` : value)).join(' ');
+}
+
 export function getMeasurementParts(
   metricValue: number,
   unit: Unit,
   locale: DeviceLocale,
-): Required<QuantityPart>[] {
+): QuantityPart[] {
   const { baseSymbol, major } = UNIT_DEFINITIONS[unit];
   const { majorValue, baseValue, baseFractionDigits } = splitDisplayValue(metricValue, unit);
   const basePart = { value: formatNumber(baseValue, baseFractionDigits, locale), unit: baseSymbol };
@@ -29,9 +33,7 @@ export function getMeasurementParts(
 
 /** Formats a kg or cm value in `unit`: "69.9 kg", "11 st 0.4 lb", "5 ft 9 in". */
 export function formatMeasurement(metricValue: number, unit: Unit, locale: DeviceLocale): string {
-  return getMeasurementParts(metricValue, unit, locale)
-    .map((part) => `${part.value} ${part.unit}`)
-    .join(' ');
+  return joinQuantityParts(getMeasurementParts(metricValue, unit, locale));
 }
 
 /** Formats `metricRange` rounded inwards, so that both displayed ends lie inside it. */

@@ -42,7 +42,7 @@ async function pickFile(maxByteCount: number): Promise<PickFileResult> {
   if (!asset) return { status: 'cancelled' };
   const cachedCopy = new File(asset.uri);
   try {
-    if (cachedCopy.size > maxByteCount) return { status: 'tooLarge', fileName: asset.name };
+    if (cachedCopy.size > maxByteCount) return { status: 'tooLarge' };
     return { status: 'picked', fileName: asset.name, bytes: await cachedCopy.bytes() };
   } finally {
     cachedCopy.delete();

@@ -1,6 +1,6 @@
 export type PickFileResult =
   | { status: 'picked'; fileName: string; bytes: Uint8Array }
-  | { status: 'tooLarge'; fileName: string }
+  | { status: 'tooLarge' }
   | { status: 'cancelled' }
   | { status: 'failed' };
 

@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Settings } from '@/lib/settings/settings';
@@ -39,10 +38,6 @@ export function findActiveDiary(state: DiaryState): Diary | undefined {
 
 export function findOwnerDiary(diaries: readonly Diary[]): Diary | undefined {
   return diaries.find((diary) => diary.profile.isDeviceOwner);
-}
-
-export function countAllEntries(state: DiaryState): number {
-  return sum(state.diaries, (diary) => diary.entries.length);
 }
 
 /** Sets `profile.heightCm` to the height of the latest entry. */

@@ -1,9 +1,10 @@
+import { forEachBatch, type ProgressListener } from '@/lib/async/batches';
 import { getCalendarDate } from '@/lib/dates/calendarDate';
 import { createEntries, reviseEntry, type EntryDraft } from '@/lib/diary/entryFactory';
 import { getEntriesBetween } from '@/lib/diary/entryList';
 import {
   findDuplicateEntry,
-  MAX_TOTAL_ENTRIES,
+  exceedsTotalLimit,
   partitionMeasurements,
   type EntryError,
   type MeasurementPartition,
@@ -12,14 +13,14 @@ import type { Entry, EntrySource, Measurement } from '@/lib/diary/types';
 import type { Writer } from '@/storage/database';
 
 import {
-  countAllEntries,
+  findDiary,
   runOnDiary,
   type Diary,
   type DiaryDependencies,
   type DiaryFailure,
   type DiaryWriteResult,
 } from './diaryState';
-import { writeEntryChanges, writeEntryReplacement, type ProgressListener } from './entryWrites';
+import { writeEntryChanges, writeEntryReplacement } from './entryWrites';
 
 export type SaveEntryResult =
   /** `previousEntry` is the version that `entry` replaced, or null if `entry` is new. */
@@ -78,8 +79,8 @@ export function createEntryActions(dependencies: DiaryDependencies): EntryAction
     return duplicates.length > 0 ? 'duplicate' : rejected[0]?.error;
   }
 
-  function exceedsTotalLimit(addedCount: number): boolean {
-    return countAllEntries(store.getState()) + addedCount > MAX_TOTAL_ENTRIES;
+  function lacksCapacity(addedCount: number): boolean {
+    return exceedsTotalLimit(store.getState().diaries, addedCount);
   }
 
   function buildEntries(
@@ -99,7 +100,7 @@ export function createEntryActions(dependencies: DiaryDependencies): EntryAction
   async function insertEntry(diary: Diary, writer: Writer, entry: Entry): Promise<SaveEntryResult> {
     const rejection = findRejection(diary, entry);
     if (rejection) return { status: rejection };
-    if (exceedsTotalLimit(1)) return { status: 'totalLimitReached' };
+    if (lacksCapacity(1)) return { status: 'totalLimitReached' };
     await writeEntryChanges({ store, writer, diary }, { added: [entry] });
     return { status: 'saved', entry, previousEntry: null };
   }
@@ -148,17 +149,31 @@ export function createEntryActions(dependencies: DiaryDependencies): EntryAction
       ),
 
     addEntries: (profileId, drafts, { source, onProgress }) =>
-      runOnDiary<AddEntriesResult>(dependencies, profileId, async (diary, writer) => {
-        const { accepted, duplicates, rejected } = partitionDrafts(diary, drafts);
-        if (exceedsTotalLimit(accepted.length)) return { status: 'totalLimitReached' };
-        const addedEntries = buildEntries(diary, accepted, source);
-        await writeEntryChanges({ store, writer, diary }, { added: addedEntries }, onProgress);
-        return {
+      runOnDiary<AddEntriesResult>(dependencies, profileId, async (initialDiary, writer) => {
+        // The exact count takes a pass over all drafts, which only a nearly full diary needs.
+        if (
+          lacksCapacity(drafts.length) &&
+          lacksCapacity(partitionDrafts(initialDiary, drafts).accepted.length)
+        ) {
+          return { status: 'totalLimitReached' };
+        }
+        const result: AddEntriesResult = {
           status: 'saved',
-          addedEntries,
-          duplicateCount: duplicates.length,
-          rejectedCount: rejected.length,
+          addedEntries: [],
+          duplicateCount: 0,
+          rejectedCount: 0,
         };
+        const addBatch = async (batch: EntryDraft[]): Promise<void> => {
+          const diary = findDiary(store.getState(), profileId) ?? initialDiary;
+          const { accepted, duplicates, rejected } = partitionDrafts(diary, batch);
+          const added = buildEntries(diary, accepted, source);
+          await writeEntryChanges({ store, writer, diary }, { added });
+          result.addedEntries.push(...added);
+          result.duplicateCount += duplicates.length;
+          result.rejectedCount += rejected.length;
+        };
+        await forEachBatch(drafts, addBatch, onProgress);
+        return result;
       }),
 
     deleteEntries: (profileId, entryIds) =>

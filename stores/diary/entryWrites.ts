@@ -9,8 +9,6 @@ import { getMonthKey } from '@/storage/keys';
 
 import { updateDiaryState, type Diary, type DiaryState } from './diaryState';
 
-export type ProgressListener = (completedFraction: number) => void;
-
 export interface WriteTarget {
   store: StoreApi<DiaryState>;
   writer: Writer;
@@ -54,11 +52,7 @@ async function rewriteStaleMonths({ store, writer, diary }: WriteTarget): Promis
 }
 
 /** Writes month by month. After a failure the state holds exactly the months that were written. */
-export async function writeEntryChanges(
-  target: WriteTarget,
-  changes: EntryChanges,
-  onProgress?: ProgressListener,
-): Promise<void> {
+export async function writeEntryChanges(target: WriteTarget, changes: EntryChanges): Promise<void> {
   const { store, writer, diary } = target;
   await rewriteStaleMonths(target);
   const changedMonths = applyChanges(diary.entries, changes);
@@ -67,7 +61,6 @@ export async function writeEntryChanges(
     for (const [month, monthEntries] of changedMonths) {
       await writer.writeValue(getMonthKey(diary.profile.id, month), monthEntries);
       writtenMonths.set(month, monthEntries);
-      onProgress?.(writtenMonths.size / changedMonths.size);
     }
   } finally {
     if (writtenMonths.size > 0) {

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useStores } from '@/context/storesContext';
+import type { Profile } from '@/lib/diary/types';
+
+import { getFieldBorderClass, MeasurementInputs } from './MeasurementInputs';
+import { HEIGHT_UNIT_OPTIONS } from './unitOptions';
+import type { MeasurementField } from './useMeasurementField';
+
+const TILE_HEIGHT = 58;
+
+interface HeightFieldProps {
+  /** Remembers the unit toggle. */
+  profile: Profile;
+  field: MeasurementField;
+  hint?: string;
+}
+
+export function HeightField({ profile, field, hint }: HeightFieldProps): ReactNode {
+  const { diaryStore } = useStores();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View
+          style={{ minHeight: TILE_HEIGHT * fontScale }}
+          className={`grow flex-row rounded-2xl border-2 bg-surfaceVariant ${getFieldBorderClass(field)}`}
+        >
+          <AppText variant="caption" color="muted" className="absolute left-3 top-1.5">
+            Height
+          </AppText>
+          <MeasurementInputs label="Height" field={field} />
+        </View>
+        <View className="min-w-[142px]">
+          <SegmentedControl
+            label="Height unit"
+            options={HEIGHT_UNIT_OPTIONS}
+            value={profile.heightUnit}
+            onChange={(heightUnit) => void diaryStore.setProfileUnits(profile.id, { heightUnit })}
+          />
+        </View>
+      </View>
+      {hint && (
+        <AppText variant="small" color="muted" className="px-1.5">
+          {hint}
+        </AppText>
+      )}
+      <FieldError message={field.errorMessage} />
+    </View>
+  );
+}

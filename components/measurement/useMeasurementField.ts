@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+import { useLocale } from '@/context/servicesContext';
+import {
+  convertMeasurementInput,
+  createMeasurementInput,
+  parseMeasurementInput,
+  type MeasurementInput,
+} from '@/lib/units/measurementInput';
+import type { Unit } from '@/lib/units/units';
+
+import { describeMeasurementError } from './measurementMessages';
+
+/** The form value of a weight or height field. Null until the user edits it: it then shows the prefill. */
+export type MeasurementFieldValue = MeasurementInput | null;
+
+export interface MeasurementField {
+  input: MeasurementInput;
+  /** In kg or cm; null while the input is empty or invalid. */
+  metricValue: number | null;
+  errorMessage: string | undefined;
+  isFocused: boolean;
+  setInput: (input: MeasurementInput) => void;
+  setIsFocused: (isFocused: boolean) => void;
+}
+
+interface MeasurementFieldOptions<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, MeasurementFieldValue>;
+  unit: Unit;
+  prefillMetricValue: number | null;
+}
+
+export function useMeasurementField<Values extends FieldValues>({
+  control,
+  name,
+  unit,
+  prefillMetricValue,
+}: MeasurementFieldOptions<Values>): MeasurementField {
+  const locale = useLocale();
+  const [isFocused, setIsFocused] = useState(false);
+
+  // The form keeps the input as it was typed, so toggling the unit back and forth changes nothing.
+  function resolveInput(value: MeasurementFieldValue): MeasurementInput {
+    return value
+      ? convertMeasurementInput(value, unit, locale.decimalSeparator)
+      : createMeasurementInput(prefillMetricValue, unit, locale.decimalSeparator);
+  }
+
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: (value) => parseMeasurementInput(resolveInput(value)).status === 'valid' },
+  });
+  const input = resolveInput(field.value);
+  const result = parseMeasurementInput(input);
+  // No error shows during typing, and an empty field is an error only after a submission.
+  const showsError = !isFocused && (result.status !== 'empty' || fieldState.invalid);
+
+  return {
+    input,
+    metricValue: result.status === 'valid' ? result.metricValue : null,
+    errorMessage:
+      result.status !== 'valid' && showsError
+        ? describeMeasurementError(result.status, unit, locale)
+        : undefined,
+    isFocused,
+    setInput: field.onChange,
+    setIsFocused,
+  };
+}

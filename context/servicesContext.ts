@@ -1,0 +1,16 @@
+import { createContext } from 'react';
+
+import type { DeviceLocale } from '@/lib/locale/locale';
+import type { Services } from '@/services/services';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
+
+export function useLocale(): DeviceLocale {
+  return useServices().locale;
+}

@@ -1,0 +1,37 @@
+import { calculateWeightAtBmi } from '@/lib/bmi/bmi';
+import { addCalendarDays, addCalendarMonths, type CalendarDate } from '@/lib/dates/calendarDate';
+import type { Measurement } from '@/lib/diary/types';
+import { roundHalfUp } from '@/lib/math/rounding';
+import { randomLcg, randomNormal } from 'd3-random';
+
+export interface WeightSeriesShape {
+  /** Days before the current date, in descending order. */
+  dayOffsets: number[];
+  getWeightKg: (dayOffset: number) => number;
+  noiseKg?: number;
+  heightCm?: number;
+}
+
+/** Returns the same noise on every call, so that screenshots and benchmarks are repeatable. */
+export function createWeightSeries(
+  currentDate: CalendarDate,
+  { dayOffsets, getWeightKg, noiseKg = 0.35, heightCm = 175.26 }: WeightSeriesShape,
+): Measurement[] {
+  const getNoiseKg = randomNormal.source(randomLcg(0.42))(0, noiseKg);
+  return dayOffsets.map((dayOffset) => ({
+    measuredAt: addCalendarDays(currentDate, -dayOffset),
+    weightKg: roundHalfUp(getWeightKg(dayOffset) + getNoiseKg(), 1),
+    heightCm,
+  }));
+}
+
+export function createGrowthSeries(
+  birthDate: CalendarDate,
+  checkups: [ageMonths: number, heightCm: number, bmi: number][],
+): Measurement[] {
+  return checkups.map(([ageMonths, heightCm, bmi]) => ({
+    measuredAt: addCalendarMonths(birthDate, ageMonths),
+    weightKg: roundHalfUp(calculateWeightAtBmi(bmi, heightCm), 1),
+    heightCm,
+  }));
+}
