@@ -5,9 +5,12 @@ import { DeleteAllDataButton } from '@/components/settings/DeleteAllDataButton';
 import { UnitSettingsCard } from '@/components/settings/UnitSettingsCard';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
+import { MenuGroup } from '@/components/ui/MenuGroup';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl, type Option } from '@/components/ui/SegmentedControl';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useSettings, useStores } from '@/context/storesContext';
 import type { Appearance, Settings } from '@/lib/settings/settings';
 
@@ -39,6 +42,18 @@ export default function SettingsScreen(): ReactNode {
           />
         </FormField>
       </Card>
+      <Card>
+        <SwitchRow
+          label="Share usage data"
+          description="Which features are used. Never a name, weight or result."
+          value={settings.analyticsEnabled}
+          onChange={(analyticsEnabled) => saveSettings({ analyticsEnabled })}
+        />
+      </Card>
+      <MenuGroup>
+        <MenuRow icon="shield-checkmark-outline" label="Privacy" href="/privacy" />
+        <MenuRow icon="reader-outline" label="Terms" href="/terms" />
+      </MenuGroup>
       <DeleteAllDataButton />
     </Screen>
   );

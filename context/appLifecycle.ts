@@ -5,29 +5,33 @@ import type { Services } from '@/services/services';
 import type { Stores } from '@/stores/createStores';
 
 /** Refreshes the state that can change while the app is not in the foreground. */
-function refreshExternalState({ clockStore, entitlementStore }: Stores): void {
-  clockStore.refreshClock();
-  void entitlementStore.refreshEntitlement();
+function refreshExternalState(stores: Stores): void {
+  stores.clockStore.refreshClock();
+  // Without loaded data the reminder would look disabled, and be cancelled.
+  if (stores.persistenceStore.getState().status !== 'ready') return;
+  void stores.entitlementStore
+    .refreshEntitlement()
+    .then(stores.healthSyncStore.writeUnsyncedEntries);
+  void stores.reminderStore.synchronizeReminder();
 }
 
 /** Runs the launch tasks and subscribes to device events. Returns the function that unsubscribes. */
 export function startAppLifecycle(services: Services, stores: Stores): () => void {
-  const dataLoad = stores.persistenceStore.loadData();
-  const refreshAfterLoad = (): void => void dataLoad.then(() => refreshExternalState(stores));
-
-  refreshAfterLoad();
-  // A receiving app can read a shared file late, so exports stay cached until the next launch.
-  void dataLoad.then(services.files.deleteCachedExports);
-
-  const clockTimer = setInterval(stores.clockStore.refreshClock, millisecondsInMinute);
-  const removeTransactionListener = services.billing.addTransactionListener(refreshAfterLoad);
+  const refreshState = (): void => refreshExternalState(stores);
+  const removeLoadListener = stores.persistenceStore.subscribe(refreshState);
+  const removeTransactionListener = services.billing.addTransactionListener(refreshState);
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') refreshAfterLoad();
+    if (appState === 'active') refreshState();
   });
+  const clockTimer = setInterval(stores.clockStore.refreshClock, millisecondsInMinute);
+
+  // A receiving app can read a shared file late, so exports stay cached until the next launch.
+  void stores.persistenceStore.loadData().then(services.files.deleteCachedExports);
 
   return () => {
-    clearInterval(clockTimer);
+    removeLoadListener();
     removeTransactionListener();
     appStateSubscription.remove();
+    clearInterval(clockTimer);
   };
 }

@@ -7,7 +7,8 @@ import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 
-export function useServices(): Services {
+/** Screens reach analytics through the stores, which apply the opt-out. */
+export function useServices(): Omit<Services, 'analytics' | 'keyValueStorage'> {
   return useRequiredContext(ServicesContext, 'ServicesContext');
 }
 

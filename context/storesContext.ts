@@ -2,7 +2,8 @@ import { createContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
-import { isEntitlementActive } from '@/lib/entitlement/entitlement';
+import { MIN_BIRTH_DATE } from '@/lib/diary/profileRules';
+import { getFreeHistoryStartDate, isEntitlementActive } from '@/lib/entitlement/entitlement';
 import type { Settings } from '@/lib/settings/settings';
 import type { Stores } from '@/stores/createStores';
 import { findActiveDiary, type Diary } from '@/stores/diary/diaryState';
@@ -46,4 +47,10 @@ export function useHasPlus(): boolean {
   const { entitlementStore, clockStore } = useStores();
   const entitlement = useStore(entitlementStore);
   return useStore(clockStore, (state) => isEntitlementActive(entitlement, state.currentTime));
+}
+
+/** Returns the earliest date whose entries the current tier shows. */
+export function useHistoryStartDate(): CalendarDate {
+  const currentDate = useCurrentDate();
+  return useHasPlus() ? MIN_BIRTH_DATE : getFreeHistoryStartDate(currentDate);
 }

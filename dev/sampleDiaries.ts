@@ -12,7 +12,14 @@ import { createEdgeCaseDiaries } from './edgeCaseDiaries';
 import { createGrowthSeries, createWeightSeries } from './sampleMeasurements';
 import type { DiarySeed } from './seedStorage';
 
-export const SAMPLE_NAMES = ['family', 'turned-20', 'ten-years', 'edge-cases'] as const;
+export const SAMPLE_NAMES = [
+  'family',
+  'turned-20',
+  'one-year',
+  'ten-years',
+  'ten-a-day',
+  'edge-cases',
+] as const;
 
 const METRIC_UNITS: UnitPreferences = { weightUnit: 'kg', heightUnit: 'cm' };
 const OWNER: ProfileDetails = {
@@ -97,24 +104,17 @@ function createFormerChild(currentDate: CalendarDate): DiarySeed[] {
   ];
 }
 
-function createTenYears(currentDate: CalendarDate): DiarySeed[] {
-  const getWeightKg = (dayOffset: number): number =>
-    72 + dayOffset / 500 + 3 * Math.sin(dayOffset / 260) + Math.sin(dayOffset / 58);
-  return [
-    {
-      details: OWNER,
-      measurements: createWeightSeries(currentDate, {
-        dayOffsets: range(3650, 0, -1),
-        getWeightKg,
-      }),
-    },
-  ];
+function createLongDiaries(currentDate: CalendarDate, entryCount: number): DiarySeed[] {
+  const [, ...children] = createFamily(currentDate);
+  return [{ details: OWNER, measurements: createLongSeries(currentDate, entryCount) }, ...children];
 }
 
 const SAMPLE_FACTORIES = {
   family: createFamily,
   'turned-20': createFormerChild,
-  'ten-years': createTenYears,
+  'one-year': (currentDate: CalendarDate) => createLongDiaries(currentDate, 365),
+  'ten-years': (currentDate: CalendarDate) => createLongDiaries(currentDate, 3650),
+  'ten-a-day': (currentDate: CalendarDate) => createLongDiaries(currentDate, 36_500),
   'edge-cases': createEdgeCaseDiaries,
 };
 

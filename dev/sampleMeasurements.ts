@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { calculateWeightAtBmi } from '@/lib/bmi/bmi';
 import { addCalendarDays, addCalendarMonths, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { Measurement } from '@/lib/diary/types';
@@ -33,5 +34,18 @@ export function createGrowthSeries(
     measuredAt: addCalendarMonths(birthDate, ageMonths),
     weightKg: roundHalfUp(calculateWeightAtBmi(bmi, heightCm), 1),
     heightCm,
+  }));
+}
+
+/** Returns one entry a day for up to ten years, and several a day beyond that. None is a duplicate. */
+export function createLongSeries(currentDate: CalendarDate, entryCount: number): Measurement[] {
+  const entriesPerDay = Math.min(Math.ceil(entryCount / 3650), 10);
+  return createWeightSeries(currentDate, {
+    dayOffsets: range(entryCount, 0, -1).map((ordinal) => Math.ceil(ordinal / entriesPerDay)),
+    getWeightKg: (dayOffset) =>
+      72 + dayOffset / 500 + 3 * Math.sin(dayOffset / 260) + Math.sin(dayOffset / 58),
+  }).map((measurement, index) => ({
+    ...measurement,
+    weightKg: roundHalfUp(measurement.weightKg + (index % entriesPerDay) / 100, 2),
   }));
 }

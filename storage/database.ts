@@ -1,7 +1,8 @@
+import { createTaskQueue } from '@/lib/async/taskQueue';
 import type { KeyValueStorage } from '@/services/keyValueStorage/keyValueStorage';
 
 import { FORMAT_VERSION_KEY, REMOVAL_JOURNAL_KEY } from './keys';
-import { isFormatVersion, isKeyList } from './schemas';
+import { isFormatVersion, isStringList } from './schemas';
 import {
   createSnapshot,
   listAppKeys,
@@ -37,13 +38,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
   const unreadableKeys = new Set<string>();
   let storedVersion: number | null = null;
   let journaledKeys: readonly string[] = [];
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function flushRemovalJournal(): Promise<void> {
     if (journaledKeys.length === 0) return;
@@ -104,7 +99,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
     storedVersion = metadata.readValue(FORMAT_VERSION_KEY, isFormatVersion);
     if (isNewerFormat()) return { status: 'newerFormat' };
 
-    journaledKeys = metadata.readValue(REMOVAL_JOURNAL_KEY, isKeyList) ?? [];
+    journaledKeys = metadata.readValue(REMOVAL_JOURNAL_KEY, isStringList) ?? [];
     for (const key of journaledKeys) {
       textsByKey.delete(key);
       unreadableKeys.delete(key);

@@ -6,6 +6,7 @@ export const FORMAT_VERSION_KEY = `${KEY_PREFIX}formatVersion`;
 export const REMOVAL_JOURNAL_KEY = `${KEY_PREFIX}removalJournal`;
 export const SETTINGS_KEY = `${KEY_PREFIX}settings`;
 export const ACTIVE_PROFILE_KEY = `${KEY_PREFIX}activeProfileId`;
+export const REMINDER_KEY = `${KEY_PREFIX}reminder`;
 export const ENTITLEMENT_KEY = `${KEY_PREFIX}entitlement`;
 
 const PROFILES_PREFIX = `${KEY_PREFIX}profiles/`;
@@ -25,6 +26,10 @@ export function getProfileBackupKey(profileId: string): string {
 
 export function getGoalKey(profileId: string): string {
   return `${getProfilePrefix(profileId)}goal`;
+}
+
+export function getHealthSamplesKey(profileId: string, month: CalendarMonth): string {
+  return `${getProfilePrefix(profileId)}healthSamples/${month}`;
 }
 
 export function getMonthKey(profileId: string, month: CalendarMonth): string {

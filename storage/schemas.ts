@@ -3,6 +3,7 @@ import Joi from 'joi';
 import { isCalendarDate, type CalendarMonth } from '@/lib/dates/calendarDate';
 import { PROFILE_KINDS, SEXES, type Entry, type Goal, type Profile } from '@/lib/diary/types';
 import type { Entitlement } from '@/lib/entitlement/entitlement';
+import type { Reminder } from '@/lib/reminder/reminder';
 import { ACTIVITY_LEVELS, APPEARANCES, type Settings } from '@/lib/settings/settings';
 import { weightKgSchema } from '@/lib/units/limits';
 import { HEIGHT_UNITS, WEIGHT_UNITS } from '@/lib/units/units';
@@ -25,8 +26,11 @@ const unitSchemas = {
 };
 
 export const isFormatVersion = createTypeGuard<number>(Joi.number().integer().min(1));
-export const isKeyList = createTypeGuard<string[]>(Joi.array().items(Joi.string().optional()));
 export const isProfileId = createTypeGuard<string>(Joi.string());
+
+export function isStringList(value: unknown): value is string[] {
+  return Array.isArray(value) && value.every((item) => typeof item === 'string');
+}
 
 export const isSettings = createTypeGuard(
   Joi.object<Settings>({
@@ -48,6 +52,7 @@ export const isProfile = createTypeGuard(
     birthDate: calendarDateSchema,
     isDeviceOwner: Joi.boolean(),
     healthLinked: Joi.boolean(),
+    healthWriteSince: Joi.string().allow(null),
     heightCm: Joi.number().allow(null),
     createdAt: Joi.string(),
   }),
@@ -60,6 +65,16 @@ export const isGoal = createTypeGuard(
     targetDate: calendarDateSchema.allow(null),
     startWeightKg: weightKgSchema,
     startDate: calendarDateSchema,
+  }),
+);
+
+export const isReminder = createTypeGuard(
+  Joi.object<Reminder>({
+    enabled: Joi.boolean(),
+    weekday: Joi.number().integer().min(1).max(7),
+    hour: Joi.number().integer().min(0).max(23),
+    minute: Joi.number().integer().min(0).max(59),
+    notificationId: Joi.string().allow(null),
   }),
 );
 

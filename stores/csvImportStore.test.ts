@@ -139,3 +139,17 @@ it('removes the imported entries and profiles on undo', async () => {
 
   expect(await readStoredDiaries(stores.services)).toEqual(diariesBefore);
 });
+
+it('keeps its destination when the profile is switched during the import', async () => {
+  const stores = await setUpStores({ diaries: [ADULT_DIARY, { details: CHILD }] });
+  const completion = stores.csvImportStore.applyImport(
+    await planCsvImport(stores, 'date,kg,cm\n2026-03-16,80,171'),
+  );
+
+  await stores.diaryStore.selectProfile(stores.diaryStore.getState().diaries[1].profile.id);
+  await completion;
+
+  expect((await readStoredDiaries(stores.services)).map((diary) => diary.entries.length)).toEqual([
+    2, 0,
+  ]);
+});

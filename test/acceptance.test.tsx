@@ -1,18 +1,31 @@
 import { screen } from 'expo-router/testing-library';
 
-import { renderApp } from './support/renderApp';
+import { createDeviceNotifications } from '@/services/notifications/deviceNotifications';
+
+import {
+  AlarmType,
+  notificationSystem,
+  RepeatFrequency,
+  resetNotificationSystem,
+  TriggerType,
+} from './doubles/notifee';
+import { renderApp, restartApp } from './support/renderApp';
 import { ADULT, CHILD, createMeasurement } from './support/testData';
 import { readStoredDiaries, readStoredEntries } from './support/testServices';
 import {
   deleteAllData,
   fillField,
   fillProfileForm,
+  getEntryRowLabels,
   openMoreRow,
   pickCsvFile,
   pressButton,
   selectRadio,
   selectTab,
+  setSwitch,
 } from './support/userActions';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('./doubles/notifee'));
 
 it('check 1: a fresh install leads to an empty Home and History', async () => {
   const services = await renderApp();
@@ -78,6 +91,36 @@ it('check 5: a child aged 1.5 years is refused with an age message', async () =>
   expect(await readStoredDiaries(services)).toEqual([]);
 });
 
+it('check 6: a free user sees 30 days of History, the lock banner, and the paywall on Trends', async () => {
+  const measurements = ['2026-10-10', '2026-12-09', '2026-12-10', '2027-01-08'].map((date) =>
+    createMeasurement(date, 70),
+  );
+  await renderApp({ diaries: [{ details: ADULT, measurements }] });
+
+  await selectTab('History');
+  expect(getEntryRowLabels()).toEqual([
+    expect.stringMatching(/^8 January/),
+    expect.stringMatching(/^10 December/),
+  ]);
+  expect(screen.getByText('2 older entries')).toBeOnTheScreen();
+
+  await selectTab('Trends');
+  await pressButton('Unlock with Plus');
+  expect(screen).toHavePathname('/paywall');
+});
+
+it('check 7: both estimates are outside the validated range at age 85', async () => {
+  const diary = {
+    details: { ...ADULT, birthDate: '1941-06-01' },
+    measurements: [createMeasurement('2027-01-08', 70)],
+  };
+  await renderApp({ diaries: [diary], hasPlus: true });
+
+  await openMoreRow('Estimates');
+
+  expect(screen.getAllByText('Outside validated range')).toHaveLength(2);
+});
+
 describe('check 8: export, delete all data and import restore the same entries', () => {
   const adultMeasurements = [
     createMeasurement('2020-05-01', 81.374),
@@ -138,4 +181,70 @@ it('check 9: a row with a bad date is reported as skipped, and the others are im
 
   await pressButton('Import 2 entries');
   expect(await readStoredEntries(services)).toMatchObject([{ weightKg: 81 }, { weightKg: 79 }]);
+});
+
+// The time zone runs repeat this test in Los Angeles and Auckland, whose clocks change in these weeks.
+it.each([
+  ['2027-01-08', '2027-01-11'],
+  ['2027-03-09', '2027-03-15'],
+  ['2027-03-30', '2027-04-05'],
+])(
+  'check 10: a reminder set on %s hands notifee a weekly trigger for %s at 08:00',
+  async (currentDate, expectedDate) => {
+    resetNotificationSystem();
+    await renderApp({
+      diaries: [{ details: ADULT }],
+      notifications: createDeviceNotifications(),
+      getCurrentTime: () => new Date(),
+      url: '/reminder',
+    });
+    jest.setSystemTime(new Date(`${currentDate}T09:41:00`));
+
+    await setSwitch('Weekly reminder', true);
+
+    expect(Object.values(notificationSystem.scheduledById).map(({ trigger }) => trigger)).toEqual([
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: Date.parse(`${expectedDate}T08:00:00`),
+        repeatFrequency: RepeatFrequency.WEEKLY,
+        alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+      },
+    ]);
+  },
+);
+
+describe('check 11: Health Sync', () => {
+  it('is unavailable for a child profile', async () => {
+    await renderApp({ diaries: [{ details: CHILD }], hasPlus: true });
+
+    await openMoreRow(/^Health Sync/);
+
+    expect(screen.getByText('Not available for this profile')).toBeVisible();
+  });
+
+  it('stays off, with an explanation, when the owner denies authorization', async () => {
+    const services = await renderApp({ diaries: [{ details: ADULT }], hasPlus: true });
+    services.healthStore.setBehavior('denied');
+    await openMoreRow(/^Health Sync/);
+
+    await pressButton('Connect');
+    await pressButton('Yes, this is my phone');
+
+    expect(screen.getByText('Access wasn’t allowed')).toBeVisible();
+    expect((await readStoredDiaries(services))[0].profile.healthLinked).toBe(false);
+  });
+});
+
+it('check 12: paid features open offline with an entitlement cached 2 days ago', async () => {
+  const services = await renderApp({
+    diaries: [{ details: ADULT, measurements: [createMeasurement('2027-01-08', 70)] }],
+    hasPlus: true,
+  });
+  services.billing.setBehavior('offline');
+  services.getCurrentTime.mockReturnValue(new Date('2027-01-10T09:41:00'));
+
+  await restartApp(services);
+  await selectTab('Trends');
+
+  expect(screen.getByText('Trend weight')).toBeVisible();
 });

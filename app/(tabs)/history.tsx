@@ -2,17 +2,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { HistoryList } from '@/components/history/HistoryList';
+import { LockBanner } from '@/components/history/LockBanner';
 import { NoEntriesState } from '@/components/history/NoEntriesState';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { UnreadableDataBanner } from '@/components/recovery/UnreadableDataBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useLocale } from '@/context/servicesContext';
-import { useActiveDiary } from '@/context/storesContext';
+import { useActiveDiary, useHasPlus, useHistoryStartDate } from '@/context/storesContext';
+import { countEntriesBefore } from '@/lib/diary/entryList';
+import { FREE_HISTORY_DAYS } from '@/lib/entitlement/entitlement';
 import { formatEntryCount } from '@/lib/format/numberFormat';
 
 export default function HistoryScreen(): ReactNode {
   const diary = useActiveDiary();
   const locale = useLocale();
+  const hasPlus = useHasPlus();
+  const historyStartDate = useHistoryStartDate();
   const { profile, entries } = diary;
 
   if (entries.length === 0) {
@@ -23,7 +28,10 @@ export default function HistoryScreen(): ReactNode {
     );
   }
 
-  const scopeText = formatEntryCount(entries.length, locale);
+  const hiddenCount = countEntriesBefore(entries, historyStartDate);
+  const scopeText = hasPlus
+    ? formatEntryCount(entries.length, locale)
+    : `last ${FREE_HISTORY_DAYS} days`;
   return (
     <Screen
       isScrollable={false}
@@ -32,7 +40,7 @@ export default function HistoryScreen(): ReactNode {
       <HistoryList
         key={profile.id}
         diary={diary}
-        hiddenCount={0}
+        hiddenCount={hiddenCount}
         header={
           diary.hasUnreadableEntries ? (
             <View className="px-3 pb-3">
@@ -40,7 +48,7 @@ export default function HistoryScreen(): ReactNode {
             </View>
           ) : null
         }
-        footer={null}
+        footer={hiddenCount > 0 ? <LockBanner hiddenCount={hiddenCount} /> : null}
       />
     </Screen>
   );

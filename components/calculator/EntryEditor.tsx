@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { navigateBack } from '@/components/navigation/routing';
 import { useDiscardGuard } from '@/components/navigation/useDiscardGuard';
+import { PlusGate } from '@/components/paywall/PlusGate';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useHistoryStartDate } from '@/context/storesContext';
 import type { Entry, Measurement } from '@/lib/diary/types';
 import type { Diary } from '@/stores/diary/diaryState';
 import type { SaveEntryResult } from '@/stores/diary/entryActions';
@@ -23,6 +25,10 @@ export function EntryEditor({ diary, entry }: EntryEditorProps): ReactNode {
   const form = useEntryForm(diary, entry);
   const { updateEntry, deleteEntry } = useEntryCommands();
   const { discardDialog, releaseGuard } = useDiscardGuard(form.hasChanges);
+  const historyStartDate = useHistoryStartDate();
+  // The date at opening decides, so that moving the entry out of the free window does not lock the closing screen.
+  const [initialDate] = useState(entry.measuredAt);
+  const header = <ScreenHeader title="Edit entry" />;
 
   function closeIfSaved({ status }: { status: string }): void {
     if (status !== 'saved') return;
@@ -36,9 +42,16 @@ export function EntryEditor({ diary, entry }: EntryEditorProps): ReactNode {
     return result;
   }
 
+  if (initialDate < historyStartDate) {
+    return (
+      <Screen header={header}>
+        <PlusGate feature="history" />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      header={<ScreenHeader title="Edit entry" />}
+      header={header}
       footer={
         <EntryFooter
           form={form}

@@ -1,9 +1,12 @@
 import { useFailureToast } from '@/components/feedback/useFailureToast';
 import { useServices } from '@/context/servicesContext';
-import { useStores } from '@/context/storesContext';
+import { useHistoryStartDate, useStores } from '@/context/storesContext';
 import type { Entry, Measurement } from '@/lib/diary/types';
 import type { DiaryWriteResult } from '@/stores/diary/diaryState';
 import type { SaveEntryResult } from '@/stores/diary/entryActions';
+
+const HIDDEN_ENTRY_TEXT =
+  '. It’s before the last 30 days, so you’ll find it in your export, or in History with Plus.';
 
 /** The store's entry actions, each followed by a toast that offers Undo. */
 interface EntryCommands {
@@ -14,7 +17,8 @@ interface EntryCommands {
 
 export function useEntryCommands(): EntryCommands {
   const { haptics } = useServices();
-  const { diaryStore, toastStore } = useStores();
+  const { diaryStore, toastStore, healthSyncStore, analytics } = useStores();
+  const historyStartDate = useHistoryStartDate();
   const showFailure = useFailureToast();
 
   function offerUndo(
@@ -27,25 +31,26 @@ export function useEntryCommands(): EntryCommands {
     });
   }
 
-  function announceSave(result: SaveEntryResult): SaveEntryResult {
+  function completeSave(result: SaveEntryResult): SaveEntryResult {
     if (result.status !== 'saved') return result;
     const { entry, previousEntry } = result;
     haptics.playLightImpact();
-    if (previousEntry) {
-      offerUndo('Entry updated', () =>
-        diaryStore.updateEntry(entry.profileId, entry.id, previousEntry),
-      );
-    } else {
-      offerUndo('Entry saved', () => diaryStore.deleteEntries(entry.profileId, [entry.id]));
-    }
+    analytics.track('feature_used', { feature: 'calculator' });
+    void healthSyncStore.writeUnsyncedEntries();
+    const hiddenText = entry.measuredAt < historyStartDate ? HIDDEN_ENTRY_TEXT : '';
+    offerUndo(`Entry ${previousEntry ? 'updated' : 'saved'}${hiddenText}`, () =>
+      previousEntry
+        ? diaryStore.updateEntry(entry.profileId, entry.id, previousEntry)
+        : diaryStore.deleteEntries(entry.profileId, [entry.id]),
+    );
     return result;
   }
 
   return {
     saveEntry: (profileId, measurement) =>
-      diaryStore.saveEntry(profileId, measurement).then(announceSave),
+      diaryStore.saveEntry(profileId, measurement).then(completeSave),
     updateEntry: (entry, measurement) =>
-      diaryStore.updateEntry(entry.profileId, entry.id, measurement).then(announceSave),
+      diaryStore.updateEntry(entry.profileId, entry.id, measurement).then(completeSave),
     async deleteEntry(entry) {
       const result = await diaryStore.deleteEntries(entry.profileId, [entry.id]);
       if (result.status === 'saved')

@@ -55,7 +55,7 @@ export function useEntryForm({ profile, entries }: Diary, editedEntry?: Entry): 
   const [lastSave, setLastSave] = useState<{ measurement: Measurement; result: SaveEntryResult }>();
 
   const dateRange = getEntryDateRange(profile, currentDate);
-  const measuredAt = dateField.value ?? editedEntry?.measuredAt ?? dateRange.max;
+  const measuredAt = dateField.value ?? editedEntry?.measuredAt ?? currentDate;
   const dateError = findDateError(measuredAt, dateRange, currentDate);
   const weightField = useMeasurementField({
     control,
@@ -73,18 +73,17 @@ export function useEntryForm({ profile, entries }: Diary, editedEntry?: Entry): 
   const weightKg = weightField.metricValue;
   const heightCm = heightField.metricValue;
   const measurement =
-    weightKg !== null && heightCm !== null && !dateError
-      ? { measuredAt, weightKg, heightCm }
-      : null;
+    weightKg !== null && heightCm !== null ? { measuredAt, weightKg, heightCm } : null;
 
   return {
     weightField,
     heightField,
     measuredAt,
     dateRange,
-    dateErrorMessage: dateError ? FAILURE_MESSAGES[dateError] : undefined,
+    // An untouched date is invalid for a child who has turned 20, which the result card explains.
+    dateErrorMessage: dateError && dateField.value ? FAILURE_MESSAGES[dateError] : undefined,
     setMeasuredAt: dateField.onChange,
-    assessment: measurement && assessMeasurement(profile, measurement),
+    assessment: measurement && !dateError ? assessMeasurement(profile, measurement) : null,
     hasChanges: isDirty,
     // The message stays until the user changes a value.
     saveErrorMessage:

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { ProfileForm } from '@/components/profiles/ProfileForm';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { ProgressState } from '@/components/ui/ProgressState';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useLocale } from '@/context/servicesContext';
@@ -25,7 +26,7 @@ interface ImportRun {
 
 /** Leads one file through parsing, review, writing and the result. */
 export function ImportFlow({ file: { fileName, csvText } }: { file: CsvFile }): ReactNode {
-  const { csvImportStore } = useStores();
+  const { csvImportStore, analytics } = useStores();
   const locale = useLocale();
   const hasProfile = useHasProfile();
   const [answers, setAnswers] = useState<Answers>({});
@@ -34,6 +35,7 @@ export function ImportFlow({ file: { fileName, csvText } }: { file: CsvFile }): 
   const header = <ScreenHeader title="Import" />;
 
   async function applyPlan(plan: ImportPlan): Promise<void> {
+    analytics.track('feature_used', { feature: 'csv_import' });
     setRun({ plan, completedFraction: 0 });
     const importResult = await csvImportStore.applyImport(plan, (fraction) =>
       setRun({ plan, completedFraction: fraction }),
@@ -51,12 +53,16 @@ export function ImportFlow({ file: { fileName, csvText } }: { file: CsvFile }): 
   if (run || !result) {
     return (
       <Screen header={header}>
-        <ProgressState
+        <EmptyState
           icon="document-text-outline"
           title={run ? 'Importing' : 'Reading the file'}
           description={fileName}
-          completedFraction={run?.completedFraction ?? completedFraction}
-        />
+        >
+          <ProgressBar
+            label="Import progress"
+            completedFraction={run?.completedFraction ?? completedFraction}
+          />
+        </EmptyState>
       </Screen>
     );
   }

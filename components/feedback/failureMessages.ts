@@ -1,12 +1,8 @@
 import { MAX_ENTRIES_PER_DAY, MAX_TOTAL_ENTRIES } from '@/lib/diary/entryRules';
 import { MAX_NAME_LENGTH } from '@/lib/diary/profileRules';
-import type { SaveEntryResult } from '@/stores/diary/entryActions';
-import type { SaveProfileResult } from '@/stores/diary/profileActions';
-
-export type FailureStatus = Exclude<(SaveEntryResult | SaveProfileResult)['status'], 'saved'>;
 
 /** The user text for each way in which a store action can fail. */
-export const FAILURE_MESSAGES: Record<FailureStatus, string> = {
+export const FAILURE_MESSAGES = {
   writeFailed: 'That couldn’t be saved. Check that your phone has free space, then try again.',
   unreadableData:
     'That would overwrite saved data that can’t be read. Open More, then Unreadable data, to fix it.',
@@ -30,7 +26,12 @@ export const FAILURE_MESSAGES: Record<FailureStatus, string> = {
   duplicateProfile: 'A profile with this name and birth date already exists.',
   kindLocked: 'A profile with entries can’t change between adult and child.',
   entriesOutsideAgeRange: 'Some entries don’t fit that birth date.',
+  scheduleFailed: 'Your phone couldn’t schedule the reminder. Try again.',
+  healthReadFailed: 'Apple Health couldn’t be read. Keep your phone unlocked and try again.',
+  noHealthAccess: 'Health Sync needs Plus and the device owner’s profile.',
 };
+
+export type FailureStatus = keyof typeof FAILURE_MESSAGES;
 
 /** Returns undefined for a successful result. */
 export function getFailureMessage({

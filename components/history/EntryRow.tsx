@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useEntryCommands } from '@/components/calculator/useEntryCommands';
+import { useUnsyncedCount } from '@/components/health/useUnsyncedCount';
 import { SwipeableRow, type SwipeAction } from '@/components/ui/SwipeableRow';
 import { useLocale } from '@/context/servicesContext';
 import type { Entry, Profile } from '@/lib/diary/types';
@@ -19,6 +20,8 @@ interface EntryRowProps {
 export function EntryRow({ profile, entry, previousEntry }: EntryRowProps): ReactNode {
   const locale = useLocale();
   const { deleteEntry } = useEntryCommands();
+  const warningText =
+    useUnsyncedCount(profile, [entry]) > 0 ? 'Not synced to Apple Health' : undefined;
   const text = describeEntry(profile, entry, previousEntry, locale);
 
   const openEditor = (): void => router.navigate(`/entry/${entry.id}`);
@@ -35,11 +38,11 @@ export function EntryRow({ profile, entry, previousEntry }: EntryRowProps): Reac
   return (
     <SwipeableRow
       itemId={entry.id}
-      label={text.accessibilityLabel}
+      label={[text.accessibilityLabel, warningText].filter(Boolean).join(', ')}
       actions={actions}
       onPress={openEditor}
     >
-      <EntrySummary text={text} />
+      <EntrySummary text={text} warningText={warningText} />
     </SwipeableRow>
   );
 }

@@ -7,7 +7,12 @@ import { Quantity } from '@/components/ui/Quantity';
 
 import type { EntryText } from './entryText';
 
-export function EntrySummary({ text }: { text: EntryText }): ReactNode {
+interface EntrySummaryProps {
+  text: EntryText;
+  warningText: string | undefined;
+}
+
+export function EntrySummary({ text, warningText }: EntrySummaryProps): ReactNode {
   return (
     <>
       <View className="min-w-[46px] items-center rounded-2xl bg-surfaceVariant px-1.5 py-1.5">
@@ -26,6 +31,11 @@ export function EntrySummary({ text }: { text: EntryText }): ReactNode {
         <AppText variant="small" color="muted">
           {text.detailLines.join('\n')}
         </AppText>
+        {warningText && (
+          <AppText variant="smallBold" color="warningText">
+            {warningText}
+          </AppText>
+        )}
       </View>
     </>
   );

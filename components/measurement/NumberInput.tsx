@@ -2,7 +2,7 @@ import { use, useRef, type ReactNode } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { FieldFocusContext } from '@/components/ui/FormScrollView';
+import { FormScrollContext } from '@/components/ui/FormScrollView';
 import { getMaxFontScale, TABULAR_FIGURES, TEXT_STYLES } from '@/components/ui/textStyles';
 import { usePalette } from '@/context/ThemeProvider';
 import { UNIT_NAMES, type UnitSymbol } from '@/lib/units/units';
@@ -35,13 +35,13 @@ export function NumberInput({
 }: NumberInputProps): ReactNode {
   const palette = usePalette();
   const inputRef = useRef<TextInput>(null);
-  const reportFocus = use(FieldFocusContext);
+  const formScroller = use(FormScrollContext);
   // A line height would displace the text of an iOS input.
   const { fontFamily, fontSize, letterSpacing } = TEXT_STYLES[variant];
 
   function handleFocus(): void {
     onFocusChange(true);
-    reportFocus(inputRef.current);
+    formScroller?.trackFocus(inputRef.current);
   }
 
   return (

@@ -12,6 +12,7 @@ import {
   createMeasurementInput,
   parseMeasurementInput,
   type MeasurementInput,
+  type MeasurementResult,
 } from '@/lib/units/measurementInput';
 import type { Unit } from '@/lib/units/units';
 
@@ -35,6 +36,8 @@ interface MeasurementFieldOptions<Values extends FieldValues> {
   name: FieldPathByValue<Values, MeasurementFieldValue>;
   unit: Unit;
   prefillMetricValue: number | null;
+  /** A further rule for a value within the limits. Returns an error message, or undefined. */
+  findValueError?: (metricValue: number) => string | undefined;
 }
 
 export function useMeasurementField<Values extends FieldValues>({
@@ -42,6 +45,7 @@ export function useMeasurementField<Values extends FieldValues>({
   name,
   unit,
   prefillMetricValue,
+  findValueError,
 }: MeasurementFieldOptions<Values>): MeasurementField {
   const locale = useLocale();
   const [isFocused, setIsFocused] = useState(false);
@@ -53,10 +57,16 @@ export function useMeasurementField<Values extends FieldValues>({
       : createMeasurementInput(prefillMetricValue, unit, locale.decimalSeparator);
   }
 
+  function findError(result: MeasurementResult): string | undefined {
+    return result.status === 'valid'
+      ? findValueError?.(result.metricValue)
+      : describeMeasurementError(result.status, unit, locale);
+  }
+
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { validate: (value) => parseMeasurementInput(resolveInput(value)).status === 'valid' },
+    rules: { validate: (value) => findError(parseMeasurementInput(resolveInput(value))) },
   });
   const input = resolveInput(field.value);
   const result = parseMeasurementInput(input);
@@ -66,10 +76,7 @@ export function useMeasurementField<Values extends FieldValues>({
   return {
     input,
     metricValue: result.status === 'valid' ? result.metricValue : null,
-    errorMessage:
-      result.status !== 'valid' && showsError
-        ? describeMeasurementError(result.status, unit, locale)
-        : undefined,
+    errorMessage: showsError ? findError(result) : undefined,
     isFocused,
     setInput: field.onChange,
     setIsFocused,

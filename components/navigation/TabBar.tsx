@@ -17,6 +17,19 @@ interface TabDefinition {
 const TABS: TabDefinition[] = [
   { routeName: 'index', label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
   { routeName: 'history', label: 'History', icon: 'time-outline', selectedIcon: 'time' },
+  {
+    routeName: 'trends',
+    label: 'Trends',
+    icon: 'stats-chart-outline',
+    selectedIcon: 'stats-chart',
+  },
+  {
+    routeName: 'goals',
+    label: 'Goals',
+    icon: 'flag-outline',
+    selectedIcon: 'flag',
+    isAdultOnly: true,
+  },
   { routeName: 'more', label: 'More', icon: 'grid-outline', selectedIcon: 'grid' },
 ];
 

@@ -7,7 +7,7 @@ export function navigateBack(): void {
 }
 
 /** Closes every pushed screen and shows the tab at `href`. */
-export function openTab(href: '/' | '/history'): void {
+export function openTab(href: '/' | '/history' | '/trends'): void {
   if (router.canDismiss()) router.dismissTo(href);
   else router.replace(href);
 }

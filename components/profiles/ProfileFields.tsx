@@ -8,7 +8,7 @@ import { FormField } from '@/components/ui/FormField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
-import { useLocale } from '@/context/servicesContext';
+import { useServices } from '@/context/servicesContext';
 import { useCurrentDate } from '@/context/storesContext';
 import { addCalendarMonths, type CalendarDate } from '@/lib/dates/calendarDate';
 import { findBirthDateError, findNameError, MIN_BIRTH_DATE } from '@/lib/diary/profileRules';
@@ -40,7 +40,7 @@ function validateName(name: string): string | undefined {
 }
 
 export function ProfileFields({ control, diary }: ProfileFieldsProps): ReactNode {
-  const locale = useLocale();
+  const { locale, healthStore } = useServices();
   const currentDate = useCurrentDate();
 
   function validateBirthDate(
@@ -124,7 +124,11 @@ export function ProfileFields({ control, diary }: ProfileFieldsProps): ReactNode
         <Card>
           <SwitchRow
             label="This is me, the device owner"
-            description="One profile on this phone can be yours."
+            description={
+              healthStore
+                ? 'Only this profile can link to Apple Health.'
+                : 'Marks this profile as yours.'
+            }
             value={isDeviceOwner.field.value}
             onChange={isDeviceOwner.field.onChange}
           />

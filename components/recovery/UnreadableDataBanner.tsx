@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MenuGroup } from '@/components/ui/MenuGroup';
@@ -14,7 +13,7 @@ export function UnreadableDataBanner(): ReactNode {
         tone="warning"
         label="Unreadable data"
         description="Some saved data isn’t shown. See what you can do."
-        onPress={() => router.navigate('/unreadable-data')}
+        href="/unreadable-data"
       />
     </MenuGroup>
   );

@@ -9,13 +9,14 @@ import type { Assessment } from '@/lib/bmi/assessment';
 import { getScalePosition } from '@/lib/bmi/scalePosition';
 import { getAgeYears } from '@/lib/dates/age';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { isFormerChild } from '@/lib/diary/profileRules';
 import type { Profile } from '@/lib/diary/types';
 import { getAssessmentPart } from '@/lib/format/bmiFormat';
 
-import { AdultResultDetails } from './AdultResultDetails';
 import { BmiScale } from './BmiScale';
 import { CategoryChip } from './CategoryChip';
 import { ChildResultDetails } from './ChildResultDetails';
+import { HealthyRangeTile } from './HealthyRangeTile';
 
 interface ResultCardProps {
   profile: Profile;
@@ -35,8 +36,11 @@ function ResultDetails({ profile, measuredAt, heightCm, assessment }: ResultCard
     );
   }
   if (profile.kind === 'adult' && heightCm !== null)
-    return <AdultResultDetails heightCm={heightCm} units={profile} />;
-  return <TextTile label="To see the result" text="Enter weight and height" />;
+    return <HealthyRangeTile heightCm={heightCm} units={profile} />;
+  const instruction = isFormerChild(profile, measuredAt)
+    ? 'Choose a date before age 20'
+    : 'Enter weight and height';
+  return <TextTile label="To see the result" text={instruction} />;
 }
 
 export function ResultCard(props: ResultCardProps): ReactNode {

@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactNode } from 'react';
 
 import { getCalendarDate, getLocalNoon, type CalendarDate } from '@/lib/dates/calendarDate';
-import type { Range } from '@/lib/math/range';
+import { clampToRange, type Range } from '@/lib/math/range';
 
 import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
 
@@ -29,7 +29,7 @@ export function DateField({
   return (
     <DateTimeField
       {...fieldProps}
-      request={{ mode, value: getLocalNoon(value), range: instantRange }}
+      request={{ mode, value: getLocalNoon(clampToRange(value, range)), range: instantRange }}
       onChange={(instant) => onChange(getCalendarDate(instant))}
     />
   );

@@ -5,13 +5,17 @@ import { Card } from './Card';
 import type { Message } from './InfoRow';
 import { MessageBlock } from './MessageBlock';
 
+interface EmptyStateProps extends Message, PropsWithChildren {
+  illustration?: ReactNode;
+}
+
 /** Fills a screen that has no content to show. `children` holds the next actions. */
-export function EmptyState({ children, ...message }: PropsWithChildren<Message>): ReactNode {
+export function EmptyState({ children, ...message }: EmptyStateProps): ReactNode {
   return (
     <View className="grow justify-center pb-6">
       <Card>
         <View className="gap-3 p-2">
-          <MessageBlock iconSize="large" {...message} />
+          <MessageBlock iconSize={message.illustration ? 'medium' : 'large'} {...message} />
           {children}
         </View>
       </Card>

@@ -1,29 +1,40 @@
 import { createContext, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 
-/** A text input calls this function when it gains focus. */
-export const FieldFocusContext = createContext<(input: TextInput | null) => void>(() => undefined);
+interface FormScroller {
+  /** Scrolls down, if necessary, until `view` is visible. */
+  revealView: (view: View | TextInput | null) => void;
+  /** Keeps `input` visible for as long as it has focus. */
+  trackFocus: (input: TextInput | null) => void;
+}
 
-const FOCUSED_INPUT_MARGIN = 24;
+/** Null outside the scrolled content, as in a footer or a modal. */
+export const FormScrollContext = createContext<FormScroller | null>(null);
 
-/** A scroll view that keeps the focused input visible when the keyboard reduces its height. */
+const REVEAL_MARGIN = 24;
+
+/** A scroll view in which neither the keyboard nor the footer hides the focused input or a new error. */
 export function FormScrollView({ children }: PropsWithChildren): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedInputRef = useRef<TextInput | null>(null);
   const viewportRef = useRef({ offset: 0, height: Infinity });
 
-  function scrollToFocusedInput(): void {
-    if (!contentRef.current || !focusedInputRef.current?.isFocused()) return;
-    focusedInputRef.current.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minOffset = top + height + FOCUSED_INPUT_MARGIN - viewportRef.current.height;
+  function revealView(view: View | TextInput | null): void {
+    if (!contentRef.current) return;
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const minOffset = top + height + REVEAL_MARGIN - viewportRef.current.height;
       if (viewportRef.current.offset < minOffset) scrollViewRef.current?.scrollTo({ y: minOffset });
     });
   }
 
-  function handleFieldFocus(input: TextInput | null): void {
+  function revealFocusedInput(): void {
+    if (focusedInputRef.current?.isFocused()) revealView(focusedInputRef.current);
+  }
+
+  function trackFocus(input: TextInput | null): void {
     focusedInputRef.current = input;
-    scrollToFocusedInput();
+    revealView(input);
   }
 
   return (
@@ -33,16 +44,17 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
       contentContainerClassName="grow"
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
+      onContentSizeChange={revealFocusedInput}
       onScroll={({ nativeEvent }) => {
         viewportRef.current.offset = nativeEvent.contentOffset.y;
       }}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
-        scrollToFocusedInput();
+        revealFocusedInput();
       }}
     >
       <View ref={contentRef} collapsable={false} className="grow gap-3 px-3 pb-3">
-        <FieldFocusContext value={handleFieldFocus}>{children}</FieldFocusContext>
+        <FormScrollContext value={{ revealView, trackFocus }}>{children}</FormScrollContext>
       </View>
     </ScrollView>
   );

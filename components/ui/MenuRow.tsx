@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -12,22 +13,15 @@ interface MenuRowProps {
   label: string;
   description?: string;
   value?: string;
-  onPress: () => void;
+  href: Href;
 }
 
-export function MenuRow({
-  icon,
-  tone,
-  label,
-  description,
-  value,
-  onPress,
-}: MenuRowProps): ReactNode {
+export function MenuRow({ icon, tone, label, description, value, href }: MenuRowProps): ReactNode {
   return (
     <Pressable
       role="button"
       aria-label={[label, value, description].filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => router.navigate(href)}
       className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:bg-surfaceVariant"
     >
       <IconCircle icon={icon} tone={tone} />

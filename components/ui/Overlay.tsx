@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { FormScrollContext } from './FormScrollView';
 import { ThemeScope } from './ThemeScope';
 
 interface OverlayProps extends PropsWithChildren {
@@ -32,7 +33,7 @@ export function Overlay({ label, className, onClose, children }: OverlayProps): 
               className="absolute inset-0 bg-scrim"
               onPress={onClose}
             />
-            {children}
+            <FormScrollContext value={null}>{children}</FormScrollContext>
           </View>
         </ThemeScope>
       </GestureHandlerRootView>

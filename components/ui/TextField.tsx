@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/context/ThemeProvider';
 
-import { FieldFocusContext } from './FormScrollView';
+import { FormScrollContext } from './FormScrollView';
 import { getMaxFontScale, TEXT_STYLES } from './textStyles';
 
 const { fontFamily, fontSize } = TEXT_STYLES.label;
@@ -14,7 +14,7 @@ export function TextField({
 }: { label: string } & Omit<TextInputProps, 'onFocus'>): ReactNode {
   const palette = usePalette();
   const inputRef = useRef<TextInput>(null);
-  const reportFocus = use(FieldFocusContext);
+  const formScroller = use(FormScrollContext);
   return (
     <TextInput
       ref={inputRef}
@@ -23,7 +23,7 @@ export function TextField({
       placeholderTextColor={palette.muted}
       selectionColor={palette.accent}
       maxFontSizeMultiplier={getMaxFontScale('label')}
-      onFocus={() => reportFocus(inputRef.current)}
+      onFocus={() => formScroller?.trackFocus(inputRef.current)}
       className="min-h-12 rounded-2xl bg-surfaceVariant px-3.5 py-2"
       style={{ fontFamily, fontSize, color: palette.primary }}
       {...inputProps}

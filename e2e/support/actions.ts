@@ -45,3 +45,20 @@ export async function swipeFirstEntryRow(page: Page) {
   await page.mouse.up();
   await page.getByRole('button', { name: 'Delete', exact: true }).hover();
 }
+
+export async function pickCsvFile(page: Page, csvText: string, buttonName = 'Choose a CSV file') {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (
+    await fileChooser
+  ).setFiles({ name: 'weight.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText) });
+}
+
+/** Keeps the timers of `delayMs` from firing, which holds the app in a transient state. */
+export function suspendTimers(page: Page, delayMs: number) {
+  return page.evaluate((suspendedDelayMs) => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (callback, requestedDelayMs) =>
+      requestedDelayMs === suspendedDelayMs ? 0 : startTimer(callback, requestedDelayMs);
+  }, delayMs);
+}

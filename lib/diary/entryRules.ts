@@ -7,7 +7,7 @@ import { HEIGHT_LIMITS_CM, WEIGHT_LIMITS_KG } from '@/lib/units/limits';
 
 import { getEntriesBetween } from './entryList';
 import { getEntryDateRange, type AgeDetails } from './profileRules';
-import type { Entry, Measurement, ProfileWithEntries } from './types';
+import type { Entry, Measurement, ProfileWithEntries, WeightEntry } from './types';
 
 export const MAX_ENTRIES_PER_DAY = 50;
 export const MAX_TOTAL_ENTRIES = 50_000;
@@ -41,7 +41,7 @@ export function exceedsTotalLimit(
 }
 
 /** The one duplicate rule for manual, CSV and Health entries: same date, same weight to 0.01 kg. */
-export function isDuplicate(first: Measurement, second: Measurement): boolean {
+export function isDuplicate(first: WeightEntry, second: WeightEntry): boolean {
   return (
     first.measuredAt === second.measuredAt &&
     roundHalfUp(first.weightKg, 2) === roundHalfUp(second.weightKg, 2)
@@ -50,7 +50,7 @@ export function isDuplicate(first: Measurement, second: Measurement): boolean {
 
 export function findDuplicateEntry(
   entries: readonly Entry[],
-  measurement: Measurement,
+  measurement: WeightEntry,
 ): Entry | undefined {
   const dayEntries = getEntriesBetween(entries, measurement.measuredAt, measurement.measuredAt);
   return dayEntries.find((entry) => isDuplicate(entry, measurement));

@@ -20,17 +20,27 @@ export interface ProfileDetails {
   isDeviceOwner: boolean;
 }
 
-export interface Profile extends ProfileDetails, UnitPreferences {
-  id: string;
+export interface HealthLink {
   healthLinked: boolean;
+  /** Manual entries created from this instant are written to the health store; null if writing is off. */
+  healthWriteSince: Timestamp | null;
+}
+
+export const NO_HEALTH_LINK: HealthLink = { healthLinked: false, healthWriteSince: null };
+
+export interface Profile extends ProfileDetails, UnitPreferences, HealthLink {
+  id: string;
   /** The height of the latest entry; null before the first entry. */
   heightCm: number | null;
   createdAt: Timestamp;
 }
 
-export interface Measurement {
+export interface WeightEntry {
   measuredAt: CalendarDate;
   weightKg: number;
+}
+
+export interface Measurement extends WeightEntry {
   heightCm: number;
 }
 

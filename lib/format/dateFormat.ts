@@ -11,6 +11,8 @@ const DATE_PATTERNS = {
   long: { dmy: 'd MMMM yyyy', mdy: 'MMMM d, yyyy', ymd: 'yyyy MMMM d' },
   medium: { dmy: 'd MMM yyyy', mdy: 'MMM d, yyyy', ymd: 'yyyy MMM d' },
   dayMonth: { dmy: 'd MMM', mdy: 'MMM d', ymd: 'MMM d' },
+  month: { dmy: 'MMMM', mdy: 'MMMM', ymd: 'MMMM' },
+  shortMonth: { dmy: 'MMM', mdy: 'MMM', ymd: 'MMM' },
   monthYear: { dmy: 'MMMM yyyy', mdy: 'MMMM yyyy', ymd: 'yyyy MMMM' },
 } satisfies Record<string, Record<DateOrder, string>>;
 
@@ -64,4 +66,11 @@ export function formatAge(
 export function formatDateRange({ min, max }: Range<CalendarDate>, locale: DeviceLocale): string {
   const endText = formatDate(max, 'medium', locale);
   return min === max ? endText : `${formatShortDate(min, max, locale)} – ${endText}`;
+}
+
+export function formatTime(
+  { hour, minute }: { hour: number; minute: number },
+  locale: DeviceLocale,
+): string {
+  return format(new Date(2000, 0, 1, hour, minute), locale.uses24HourClock ? 'HH:mm' : 'h:mm a');
 }

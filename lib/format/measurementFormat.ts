@@ -2,6 +2,7 @@ import type { DeviceLocale } from '@/lib/locale/locale';
 import type { Range } from '@/lib/math/range';
 import { splitDisplayValue } from '@/lib/units/displayParts';
 import {
+  convertToBase,
   getDisplayDifference,
   roundRangeInwards,
   UNIT_DEFINITIONS,
@@ -55,4 +56,9 @@ export function formatMeasurementChange(
 ): string {
   const difference = getDisplayDifference(metricValue, previousMetricValue, unit);
   return `${formatSignedNumber(difference, 1, locale)} ${UNIT_DEFINITIONS[unit].baseSymbol}`;
+}
+
+/** Formats the size of a rate, without its sign: "0.5 kg a week". In lb for stones. */
+export function formatWeeklyRate(rateKg: number, unit: Unit, locale: DeviceLocale): string {
+  return `${formatNumber(convertToBase(Math.abs(rateKg), unit), 1, locale)} ${UNIT_DEFINITIONS[unit].baseSymbol} a week`;
 }

@@ -11,6 +11,10 @@ export function isInRange<Value extends number | string>(
   return value >= range.min && value <= range.max;
 }
 
-export function clampToRange(value: number, range: Range): number {
-  return Math.min(Math.max(value, range.min), range.max);
+export function clampToRange<Value extends number | string>(
+  value: Value,
+  range: Range<Value>,
+): Value {
+  if (value < range.min) return range.min;
+  return value > range.max ? range.max : value;
 }

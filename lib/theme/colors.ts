@@ -35,6 +35,11 @@ const lightColors = {
   inverseSurface: '#111827',
   inverseText: '#f8fafc',
   inverseAccent: '#86efac',
+  chartLow: '#e0f2fe',
+  chartHealthy: '#d6f5e8',
+  chartRaised: '#fef1d0',
+  chartHigh: '#fde9e9',
+  chartDot: '#5b647273',
 };
 
 export type ColorToken = keyof typeof lightColors;
@@ -63,6 +68,11 @@ const darkColors: Palette = {
   inverseSurface: '#f8fafc',
   inverseText: '#111827',
   inverseAccent: '#1b7350',
+  chartLow: '#17364f',
+  chartHealthy: '#17403b',
+  chartRaised: '#453d25',
+  chartHigh: '#402a36',
+  chartDot: '#94a3b873',
 };
 
 /** Each token is also a Tailwind colour: `bg-surface`, `text-muted`, `border-accent`. */

@@ -4,8 +4,9 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 
 import { waitForDelay } from '@/lib/async/timers';
+import type { PdfPage } from '@/lib/report/reportLayout';
 
-import type { Files, PdfPage, PickFileResult, ShareResult } from './files';
+import type { Files, PickFileResult, ShareResult } from './files';
 
 const CSV_TYPE: SharingOptions = {
   mimeType: 'text/csv',

@@ -1,3 +1,5 @@
+import type { PdfPage } from '@/lib/report/reportLayout';
+
 export type PickFileResult =
   | { status: 'picked'; fileName: string; bytes: Uint8Array }
   | { status: 'tooLarge' }
@@ -14,11 +16,4 @@ export interface Files {
   sharePdf: (fileName: string, html: string, page: PdfPage) => Promise<ShareResult>;
   /** Removes the shared files from the app's cache directory. Never throws. */
   deleteCachedExports: () => void;
-}
-
-/** Dimensions in points (1/72 inch). */
-export interface PdfPage {
-  width: number;
-  height: number;
-  margin: number;
 }

@@ -62,7 +62,7 @@ export function updateDiaryState(
 
 /** Runs `operation` in the write queue, on the diary as it is after all earlier writes. */
 export function runOnDiary<Result>(
-  { store, database }: DiaryDependencies,
+  { store, database }: { store: ReadonlyStore<DiaryState>; database: Database },
   profileId: string,
   operation: (diary: Diary, writer: Writer) => Promise<Result>,
 ): Promise<Result | DiaryFailure> {

@@ -29,7 +29,7 @@ export type SaveEntryResult =
   | DiaryFailure;
 
 export type AddEntriesResult =
-  | { status: 'saved'; addedEntries: Entry[]; duplicateCount: number; rejectedCount: number }
+  | { status: 'saved'; addedCount: number; rejectedCount: number }
   | { status: 'totalLimitReached' }
   | DiaryFailure;
 
@@ -46,6 +46,7 @@ export interface EntryActions {
     entryId: string,
     measurement: Measurement,
   ) => Promise<SaveEntryResult>;
+  setHealthSampleId: (entry: Entry, healthSampleId: string) => Promise<DiaryWriteResult>;
   /** Reinserts a deleted entry with its id and position. */
   restoreEntry: (entry: Entry) => Promise<SaveEntryResult>;
   /** Adds the drafts that `partitionMeasurements` accepts. A failure keeps the months already written. */
@@ -143,6 +144,14 @@ export function createEntryActions(dependencies: DiaryDependencies): EntryAction
           : { status: 'notFound' };
       }),
 
+    setHealthSampleId: ({ profileId, id }, healthSampleId) =>
+      runOnDiary<DiaryWriteResult>(dependencies, profileId, async (diary, writer) => {
+        const entry = diary.entries.findLast((candidate) => candidate.id === id);
+        if (!entry) return { status: 'notFound' };
+        await writeEntryReplacement({ store, writer, diary }, entry, { ...entry, healthSampleId });
+        return { status: 'saved' };
+      }),
+
     restoreEntry: (entry) =>
       runOnDiary(dependencies, entry.profileId, (diary, writer) =>
         insertEntry(diary, writer, entry),
@@ -159,17 +168,15 @@ export function createEntryActions(dependencies: DiaryDependencies): EntryAction
         }
         const result: AddEntriesResult = {
           status: 'saved',
-          addedEntries: [],
-          duplicateCount: 0,
+          addedCount: 0,
           rejectedCount: 0,
         };
         const addBatch = async (batch: EntryDraft[]): Promise<void> => {
           const diary = findDiary(store.getState(), profileId) ?? initialDiary;
-          const { accepted, duplicates, rejected } = partitionDrafts(diary, batch);
+          const { accepted, rejected } = partitionDrafts(diary, batch);
           const added = buildEntries(diary, accepted, source);
           await writeEntryChanges({ store, writer, diary }, { added });
-          result.addedEntries.push(...added);
-          result.duplicateCount += duplicates.length;
+          result.addedCount += added.length;
           result.rejectedCount += rejected.length;
         };
         await forEachBatch(drafts, addBatch, onProgress);

@@ -5,7 +5,7 @@ const ADULT_DIARY = { details: ADULT, measurements: [createMeasurement('2010-01-
 
 it('demotes and unlinks the previous device owner', async () => {
   const { services, diaryStore, profileId } = await setUpStores({ diaries: [ADULT_DIARY] });
-  await diaryStore.setHealthLinked(profileId, true);
+  await diaryStore.setHealthLink(profileId, { healthLinked: true });
 
   await diaryStore.createProfile({ ...ADULT, name: 'Robin' });
 
@@ -26,7 +26,9 @@ it('never makes a child the device owner', async () => {
 it('links only the device owner to the health store', async () => {
   const { diaryStore, profileId } = await setUpStores({ diaries: [{ details: CHILD }] });
 
-  expect(await diaryStore.setHealthLinked(profileId, true)).toEqual({ status: 'notDeviceOwner' });
+  expect(await diaryStore.setHealthLink(profileId, { healthLinked: true })).toEqual({
+    status: 'noHealthAccess',
+  });
 });
 
 it('refuses a second profile with the same name, kind and birth date', async () => {

@@ -8,7 +8,12 @@ import {
   type BirthDateError,
   type NameError,
 } from '@/lib/diary/profileRules';
-import type { Profile, ProfileDetails } from '@/lib/diary/types';
+import {
+  NO_HEALTH_LINK,
+  type HealthLink,
+  type Profile,
+  type ProfileDetails,
+} from '@/lib/diary/types';
 import type { Writer } from '@/storage/database';
 import { removeDiary, writeProfile } from '@/storage/diaryStorage';
 
@@ -29,7 +34,7 @@ export type SaveProfileResult =
   | { status: DetailsError | 'kindLocked' | 'entriesOutsideAgeRange' }
   | DiaryFailure;
 
-export type HealthLinkResult = DiaryWriteResult | { status: 'notDeviceOwner' };
+export type HealthLinkResult = DiaryWriteResult | { status: 'noHealthAccess' };
 
 export interface ProfileActions {
   /** Creates a profile with the default units. A new device owner replaces the previous one. */
@@ -44,7 +49,7 @@ export interface ProfileActions {
     options?: { deletesEntries: boolean },
   ) => Promise<SaveProfileResult>;
   deleteProfile: (profileId: string) => Promise<DiaryWriteResult>;
-  setHealthLinked: (profileId: string, healthLinked: boolean) => Promise<HealthLinkResult>;
+  setHealthLink: (profileId: string, link: HealthLink) => Promise<HealthLinkResult>;
 }
 
 function normalizeDetails({
@@ -94,7 +99,7 @@ export function createProfileActions(dependencies: DiaryDependencies): ProfileAc
   async function demotePreviousOwner(writer: Writer, profile: Profile): Promise<void> {
     const owner = findOwnerDiary(store.getState().diaries)?.profile;
     if (!profile.isDeviceOwner || !owner || owner.id === profile.id) return;
-    await replaceProfile(writer, { ...owner, isDeviceOwner: false, healthLinked: false });
+    await replaceProfile(writer, { ...owner, isDeviceOwner: false, ...NO_HEALTH_LINK });
   }
 
   return {
@@ -109,7 +114,7 @@ export function createProfileActions(dependencies: DiaryDependencies): ProfileAc
           id: createId(),
           weightUnit,
           heightUnit,
-          healthLinked: false,
+          ...NO_HEALTH_LINK,
           heightCm: null,
           createdAt: getNextTimestamp(getCurrentTime().toISOString(), lastCreatedAt),
         };
@@ -141,8 +146,8 @@ export function createProfileActions(dependencies: DiaryDependencies): ProfileAc
           return { status: 'entriesOutsideAgeRange' };
 
         const normalizedDetails = normalizeDetails(details);
-        const healthLinked = diary.profile.healthLinked && normalizedDetails.isDeviceOwner;
-        const profile = { ...diary.profile, ...normalizedDetails, healthLinked };
+        const linkChanges = normalizedDetails.isDeviceOwner ? {} : NO_HEALTH_LINK;
+        const profile = { ...diary.profile, ...normalizedDetails, ...linkChanges };
         // Entries are removed first, so that no stored entry is ever outside its profile's age range.
         await writeEntryChanges({ store, writer, diary }, { removed });
         await demotePreviousOwner(writer, profile);
@@ -159,10 +164,10 @@ export function createProfileActions(dependencies: DiaryDependencies): ProfileAc
         return { status: 'saved' };
       }),
 
-    setHealthLinked: (profileId, healthLinked) =>
+    setHealthLink: (profileId, link) =>
       runOnDiary<HealthLinkResult>(dependencies, profileId, async ({ profile }, writer) => {
-        if (healthLinked && !profile.isDeviceOwner) return { status: 'notDeviceOwner' };
-        await replaceProfile(writer, { ...profile, healthLinked });
+        if (link.healthLinked && !profile.isDeviceOwner) return { status: 'noHealthAccess' };
+        await replaceProfile(writer, { ...profile, ...link });
         return { status: 'saved' };
       }),
   };

@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const EXPORT_TIMEOUT_MS = 900_000;
+import { EXPO_COMMAND_TIMEOUT_MS, runExpoCommand } from '@/test/support/runExpoCommand';
+
 const MAX_BYTECODE_BYTES = 4_500_000;
 
 let outputDirectory;
@@ -18,19 +18,8 @@ function getPlatformFiles(platform) {
 
 beforeAll(() => {
   outputDirectory = mkdtempSync(path.join(tmpdir(), 'stonecrop-export-'));
-  const exportArguments = [
-    '--platform',
-    'ios',
-    '--platform',
-    'android',
-    '--source-maps',
-    '--output-dir',
-    outputDirectory,
-  ];
-  execFileSync('npx', ['expo', 'export', ...exportArguments], {
-    env: { ...process.env, NODE_ENV: 'production', JEST_WORKER_ID: undefined },
-  });
-}, EXPORT_TIMEOUT_MS);
+  runExpoCommand(['export', '--source-maps', '--output-dir', outputDirectory]);
+}, EXPO_COMMAND_TIMEOUT_MS);
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 

@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeBilling } from '@/dev/billing.fake';
 import { createMemoryStorage } from '@/dev/memoryStorage';
+import { createFakeNotifications } from '@/dev/notifications.fake';
 import { seedStorage } from '@/dev/seedStorage';
 import { createStores } from '@/stores/createStores';
+import { createFakeAnalytics } from '@/test/analytics.fake';
+import { createFakeHealthStore } from '@/test/health.fake';
 
 import { CURRENT_DATE, METRIC_LOCALE } from './testData';
 
@@ -23,6 +26,9 @@ export async function createTestServices({ diaries = [], hasPlus = false, ...ove
       deleteCachedExports: jest.fn(),
     },
     billing: createFakeBilling({ isSubscribed: hasPlus }),
+    notifications: createFakeNotifications(),
+    healthStore: createFakeHealthStore(),
+    analytics: createFakeAnalytics(),
     ...overrides,
   };
   if (diaries.length > 0) await seedStorage(services, diaries);

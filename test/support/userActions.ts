@@ -1,3 +1,5 @@
+import { Picker } from '@react-native-picker/picker';
+import { Platform } from 'react-native';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTime } from './renderApp';
@@ -94,4 +96,10 @@ export async function deleteAllData() {
   await openMoreRow('Settings');
   await pressButton('Delete all data');
   await pressButton('Delete');
+}
+
+export async function pickOption(label, value) {
+  if (Platform.OS === 'ios') await pressButton(new RegExp(`^${label}`));
+  await emitEvent(screen.UNSAFE_getByType(Picker), 'valueChange', value);
+  if (Platform.OS === 'ios') await pressButton('Done');
 }

@@ -6,12 +6,12 @@ import { calculateHealthyRangeKg } from '@/lib/bmi/adultBmi';
 import { formatMeasurement, formatMeasurementRange } from '@/lib/format/measurementFormat';
 import type { UnitPreferences } from '@/lib/units/units';
 
-interface AdultResultDetailsProps {
+interface HealthyRangeTileProps {
   heightCm: number;
   units: UnitPreferences;
 }
 
-export function AdultResultDetails({ heightCm, units }: AdultResultDetailsProps): ReactNode {
+export function HealthyRangeTile({ heightCm, units }: HealthyRangeTileProps): ReactNode {
   const locale = useLocale();
   return (
     <TextTile

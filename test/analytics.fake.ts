@@ -1,0 +1,4 @@
+export function createFakeAnalytics() {
+  const events = [];
+  return { events, track: (name, props) => events.push({ name, props }) };
+}
