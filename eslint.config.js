@@ -30,6 +30,13 @@ const BARREL_IMPORTS = {
   message: 'Import by subpath to keep the bundle small.',
 };
 
+const HERMES_UNSAFE_IMPORTS = {
+  name: 'd3-array',
+  importNames: ['median', 'quantile'],
+  message:
+    'These pass an iterator to Float64Array.from, for which Hermes 0.12 returns an empty array.',
+};
+
 const layerConfigs = LAYERS.map((layer, layerIndex) => {
   const patterns = [TOOLING_IMPORTS, PARENT_IMPORTS, ADAPTER_IMPORTS, BARREL_IMPORTS];
   if (layerIndex > 0) {
@@ -42,7 +49,7 @@ const layerConfigs = LAYERS.map((layer, layerIndex) => {
   return {
     files: [`${layer}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { patterns, paths: [HERMES_UNSAFE_IMPORTS] }] },
   };
 });
 

@@ -9,7 +9,7 @@ import type { UnitPreferences } from '@/lib/units/units';
 import { range } from 'd3-array';
 
 import { createEdgeCaseDiaries } from './edgeCaseDiaries';
-import { createGrowthSeries, createWeightSeries } from './sampleMeasurements';
+import { createGrowthSeries, createLongSeries, createWeightSeries } from './sampleMeasurements';
 import type { DiarySeed } from './seedStorage';
 
 export const SAMPLE_NAMES = [

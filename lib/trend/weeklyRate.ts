@@ -1,4 +1,4 @@
-import { flatRollup, mean, median } from 'd3-array';
+import { flatRollup, mean, quantileSorted } from 'd3-array';
 
 import type { WeightEntry } from '@/lib/diary/types';
 
@@ -72,7 +72,7 @@ export function calculateWeeklyRate(entries: readonly WeightEntry[]): WeeklyRate
     Z_SCORE_90_PERCENT * Math.sqrt((dayCount * (dayCount - 1) * (2 * dayCount + 5)) / 18);
   const lowerIndex = Math.max(Math.round((pairRates.length - rankSpread) / 2), 0);
   return {
-    rateKg: median(pairRates) ?? 0,
+    rateKg: quantileSorted(pairRates, 0.5) ?? 0,
     lowerRateKg: pairRates[lowerIndex] ?? 0,
     upperRateKg: pairRates.at(-1 - lowerIndex) ?? 0,
     dayCount,
