@@ -27,7 +27,7 @@ const SECTIONS: Message[] = [
     icon: 'analytics-outline',
     title: 'Usage data',
     description:
-      'Identifiers and usage data, such as which screens are opened, may be collected for analytics. This version sends none. Usage data never includes a name, age, sex, weight, height or result, and you can turn it off in Settings.',
+      'Identifiers and usage data, such as which features are used, may be collected for analytics. This version sends none. Usage data never includes a name, age, sex, weight, height or result, and you can turn it off in Settings.',
   },
   {
     icon: 'trash-outline',

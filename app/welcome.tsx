@@ -11,12 +11,15 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { TextLink } from '@/components/ui/TextLink';
+import { useIsShortWindow } from '@/components/ui/windowHooks';
 import { useServices } from '@/context/servicesContext';
 import { useStores } from '@/context/storesContext';
 
 export default function WelcomeScreen(): ReactNode {
   const { getCurrentTime } = useServices();
   const { settingsStore } = useStores();
+  // A short window shows less of the introduction, so that the whole disclaimer fits.
+  const isShortWindow = useIsShortWindow();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function acceptDisclaimer(): Promise<void> {
@@ -37,13 +40,15 @@ export default function WelcomeScreen(): ReactNode {
       }
     >
       <View className="grow items-center justify-end gap-2 px-6 py-4">
-        <Logo size={96} />
+        <Logo size={isShortWindow ? 56 : 96} />
         <AppText role="heading" variant="figure">
           Stonecrop
         </AppText>
-        <AppText variant="lead" color="secondary" className="text-center">
-          BMI and a weight diary for the whole family, in the units you already use.
-        </AppText>
+        {!isShortWindow && (
+          <AppText variant="lead" color="secondary" className="text-center">
+            BMI and a weight diary for the whole family, in the units you already use.
+          </AppText>
+        )}
       </View>
       <Card>
         <AppText variant="caption" color="muted">

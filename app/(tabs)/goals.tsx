@@ -19,7 +19,7 @@ export default function GoalsScreen(): ReactNode {
   function getSubtitle(): string {
     if (!goal || !hasPlus || profile.kind === 'child') return profile.name;
     const dateText = formatShortDate(goal.startDate, currentDate, locale);
-    return `${profile.name} · started ${dateText} at ${formatMeasurement(goal.startWeightKg, profile.weightUnit, locale)}`;
+    return `${profile.name} · from ${formatMeasurement(goal.startWeightKg, profile.weightUnit, locale)} on ${dateText}`;
   }
 
   return (

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { HeightField } from '@/components/measurement/HeightField';
 import { WeightField } from '@/components/measurement/WeightField';
 import { ResultCard } from '@/components/result/ResultCard';
+import { ResultDetails } from '@/components/result/ResultDetails';
+import { useIsShortWindow } from '@/components/ui/windowHooks';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { FieldError } from '@/components/ui/FieldError';
@@ -23,6 +25,8 @@ interface EntryFieldsProps {
 export function EntryFields({ diary: { profile, entries }, form }: EntryFieldsProps): ReactNode {
   const locale = useLocale();
   const currentDate = useCurrentDate();
+  // In a short window the details follow the fields, so that the weight is reachable without scrolling.
+  const isShortWindow = useIsShortWindow();
   const { measuredAt, heightField } = form;
   const dayName = getRelativeDayName(measuredAt, currentDate) ?? formatWeekday(measuredAt);
 
@@ -34,14 +38,19 @@ export function EntryFields({ diary: { profile, entries }, form }: EntryFieldsPr
     return `Last height: ${heightText} on ${formatShortDate(latestEntry.measuredAt, currentDate, locale)}`;
   }
 
+  const details = (
+    <ResultDetails
+      profile={profile}
+      measuredAt={measuredAt}
+      heightCm={heightField.metricValue}
+      assessment={form.assessment}
+    />
+  );
   return (
     <>
-      <ResultCard
-        profile={profile}
-        measuredAt={measuredAt}
-        heightCm={heightField.metricValue}
-        assessment={form.assessment}
-      />
+      <ResultCard profile={profile} assessment={form.assessment}>
+        {!isShortWindow && details}
+      </ResultCard>
       <Card padding="compact">
         <WeightField label="Weight" profile={profile} field={form.weightField} />
         <HeightField profile={profile} field={heightField} hint={describeLastHeight()} />
@@ -55,6 +64,7 @@ export function EntryFields({ diary: { profile, entries }, form }: EntryFieldsPr
         />
         <FieldError message={form.dateErrorMessage} />
       </Card>
+      {isShortWindow && <Card padding="compact">{details}</Card>}
     </>
   );
 }

@@ -60,7 +60,7 @@ export function HealthImport({ profile }: { profile: Profile }): ReactNode {
       <Card>
         <InfoRow
           icon="heart"
-          title="Connected to Apple Health"
+          title="Apple Health is linked"
           description="Import your whole weight history. Nothing is added twice."
         />
         {state && <ImportStatus state={state} />}

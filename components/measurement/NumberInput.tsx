@@ -1,5 +1,5 @@
-import { use, useRef, type ReactNode } from 'react';
-import { Pressable, TextInput, View } from 'react-native';
+import { use, useRef, useState, type ReactNode } from 'react';
+import { Platform, Pressable, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FormScrollContext } from '@/components/ui/FormScrollView';
@@ -9,6 +9,8 @@ import { UNIT_NAMES, type UnitSymbol } from '@/lib/units/units';
 
 const PLACEHOLDER = '0';
 const MAX_TEXT_LENGTH = 7;
+/** On Android `selectTextOnFocus` selects again when the input resizes, which would drop the first digit. */
+const SELECTS_TEXT_MANUALLY = Platform.OS === 'android';
 
 interface NumberInputProps {
   label: string;
@@ -35,12 +37,19 @@ export function NumberInput({
 }: NumberInputProps): ReactNode {
   const palette = usePalette();
   const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
   const formScroller = use(FormScrollContext);
   // A line height would displace the text of an iOS input.
   const { fontFamily, fontSize, letterSpacing } = TEXT_STYLES[variant];
 
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange(hasFocus);
+  }
+
   function handleFocus(): void {
-    onFocusChange(true);
+    changeFocus(true);
+    if (SELECTS_TEXT_MANUALLY) inputRef.current?.setSelection(0, text.length);
     formScroller?.trackFocus(inputRef.current);
   }
 
@@ -51,7 +60,8 @@ export function NumberInput({
       className={className}
       onPress={() => inputRef.current?.focus()}
     >
-      <View>
+      {/* The first tap goes through `focus()`, because a direct tap would place the caret instead of selecting. */}
+      <View pointerEvents={isFocused ? 'auto' : 'none'}>
         <View aria-hidden className="flex-row items-baseline gap-1 pr-1">
           <AppText variant={variant} isTabular className="opacity-0">
             {text || PLACEHOLDER}
@@ -69,16 +79,17 @@ export function NumberInput({
           returnKeyType="done"
           maxLength={MAX_TEXT_LENGTH}
           maxFontSizeMultiplier={getMaxFontScale(variant)}
-          selectTextOnFocus
+          selectTextOnFocus={!SELECTS_TEXT_MANUALLY}
           onChangeText={onChangeText}
           onFocus={handleFocus}
-          onBlur={() => onFocusChange(false)}
+          onBlur={() => changeFocus(false)}
           className="absolute h-full w-full p-0"
           style={{
             fontFamily,
             fontSize,
             letterSpacing,
             color: palette.primary,
+            includeFontPadding: false,
             ...TABULAR_FIGURES,
           }}
         />

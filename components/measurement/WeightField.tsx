@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useServices } from '@/context/servicesContext';
 import { useStores } from '@/context/storesContext';
 import type { Profile } from '@/lib/diary/types';
@@ -12,6 +11,7 @@ import { stepMeasurementInput } from '@/lib/units/measurementInput';
 import { getFieldBorderClass, MeasurementInputs } from './MeasurementInputs';
 import { StepButton } from './StepButton';
 import { WEIGHT_UNIT_OPTIONS } from './unitOptions';
+import { UnitToggle } from './UnitToggle';
 import type { MeasurementField } from './useMeasurementField';
 
 interface WeightFieldProps {
@@ -35,7 +35,7 @@ export function WeightField({ label, profile, field }: WeightFieldProps): ReactN
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2 pl-1.5">
         <AppText variant="label">{label}</AppText>
-        <SegmentedControl
+        <UnitToggle
           label="Weight unit"
           options={WEIGHT_UNIT_OPTIONS}
           value={profile.weightUnit}

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -13,6 +13,9 @@ interface TabDefinition {
   selectedIcon: IconName;
   isAdultOnly?: boolean;
 }
+
+/** iOS has no accessibility trait for a tab, and would announce no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: TabDefinition[] = [
   { routeName: 'index', label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
@@ -49,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Pressable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}

@@ -83,7 +83,7 @@ export function PurchaseFooter({ paywall, product }: PurchaseFooterProps): React
             maxFontSizeMultiplier={1.5}
             className="text-center"
           >
-            Renews automatically until you cancel in your store account.
+            Renews automatically until you cancel in the store.
           </AppText>
         </>
       )}

@@ -11,7 +11,7 @@ export const PLAN_LABELS: Record<ProductId, { title: string; period: string }> =
 
 /** States the yearly plan's saving, rounded down, if there is one. */
 export function describePlan(product: Product, products: readonly Product[]): string {
-  const billingText = `Billed every ${PLAN_LABELS[product.id].period}`;
+  const billingText = `Billed ${PLAN_LABELS[product.id].title.toLowerCase()}`;
   const monthlyProduct = products.find(({ id }) => id === 'stonecrop_plus_monthly');
   if (!monthlyProduct || product === monthlyProduct) return billingText;
   const savingPercent = Math.floor(100 * (1 - product.price / (12 * monthlyProduct.price)));

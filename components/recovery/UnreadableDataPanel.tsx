@@ -39,7 +39,7 @@ export function UnreadableDataPanel({ children }: PropsWithChildren): ReactNode 
       <Button label="Try again" onPress={retryLoad} />
       {children}
       <DeleteButton
-        label="Delete unreadable data"
+        label="Delete this data"
         dialogTitle="Delete unreadable data?"
         dialogDescription="Only the items listed are deleted, so you can save there again. This can’t be undone."
         onDelete={() => persistenceStore.deleteUnreadableData().then(getFailureMessage)}

@@ -1,50 +1,24 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Headline } from '@/components/ui/Headline';
-import { TextTile } from '@/components/ui/TextTile';
 import { useLocale } from '@/context/servicesContext';
 import type { Assessment } from '@/lib/bmi/assessment';
 import { getScalePosition } from '@/lib/bmi/scalePosition';
-import { getAgeYears } from '@/lib/dates/age';
-import type { CalendarDate } from '@/lib/dates/calendarDate';
-import { isFormerChild } from '@/lib/diary/profileRules';
 import type { Profile } from '@/lib/diary/types';
 import { getAssessmentPart } from '@/lib/format/bmiFormat';
 
 import { BmiScale } from './BmiScale';
 import { CategoryChip } from './CategoryChip';
-import { ChildResultDetails } from './ChildResultDetails';
-import { HealthyRangeTile } from './HealthyRangeTile';
 
-interface ResultCardProps {
+interface ResultCardProps extends PropsWithChildren {
   profile: Profile;
-  measuredAt: CalendarDate;
-  heightCm: number | null;
   /** Null while the weight or the height is missing. */
   assessment: Assessment | null;
 }
 
-function ResultDetails({ profile, measuredAt, heightCm, assessment }: ResultCardProps): ReactNode {
-  if (assessment?.kind === 'child') {
-    return (
-      <ChildResultDetails
-        assessment={assessment}
-        ageYears={getAgeYears(profile.birthDate, measuredAt)}
-      />
-    );
-  }
-  if (profile.kind === 'adult' && heightCm !== null)
-    return <HealthyRangeTile heightCm={heightCm} units={profile} />;
-  const instruction = isFormerChild(profile, measuredAt)
-    ? 'Choose a date before age 20'
-    : 'Enter weight and height';
-  return <TextTile label="To see the result" text={instruction} />;
-}
-
-export function ResultCard(props: ResultCardProps): ReactNode {
-  const { profile, assessment } = props;
+export function ResultCard({ profile, assessment, children }: ResultCardProps): ReactNode {
   const locale = useLocale();
   return (
     <Card>
@@ -57,7 +31,7 @@ export function ResultCard(props: ResultCardProps): ReactNode {
         </Headline>
         <BmiScale kind={profile.kind} position={assessment && getScalePosition(assessment)} />
       </View>
-      <ResultDetails {...props} />
+      {children}
     </Card>
   );
 }

@@ -28,9 +28,9 @@ export function ChartStatistics({ model, summary }: ChartStatisticsProps): React
   return (
     <Card padding="compact">
       <TileRow>
-        <ValueTile label="Change" parts={summary.change} />
         <ValueTile label="Lowest" parts={summary.lowest} />
         <ValueTile label="Highest" parts={summary.highest} />
+        <ValueTile label="Change" parts={summary.change} />
       </TileRow>
     </Card>
   );

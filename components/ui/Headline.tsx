@@ -15,7 +15,7 @@ interface HeadlineProps extends PropsWithChildren {
 export function Headline({ label, parts, children }: HeadlineProps): ReactNode {
   return (
     <View className="-my-1.5">
-      <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <AppText variant="caption" color="muted" className="py-[7px]">
           {label}
         </AppText>

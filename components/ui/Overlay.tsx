@@ -29,6 +29,7 @@ export function Overlay({ label, className, onClose, children }: OverlayProps): 
           <View className={`flex-1 ${className}`} onAccessibilityEscape={onClose}>
             <Pressable
               aria-hidden
+              accessible={false}
               tabIndex={-1}
               className="absolute inset-0 bg-scrim"
               onPress={onClose}

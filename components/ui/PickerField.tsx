@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Icon, type IconName } from './Icon';
 
+/** The native control covers the summary invisibly. TalkBack skips a view whose opacity is 0. */
+const OVERLAY_OPACITY = 0.004;
+
 export interface PickerOption<Value> {
   value: Value;
   label: string;
@@ -66,7 +69,7 @@ export function PickerField<Value extends string>({
           prompt={label}
           selectedValue={value}
           onValueChange={(selectedValue) => onChange(selectedValue)}
-          style={[StyleSheet.absoluteFill, { opacity: 0 }]}
+          style={[StyleSheet.absoluteFill, { opacity: OVERLAY_OPACITY }]}
         >
           {items}
         </Picker>

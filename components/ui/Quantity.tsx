@@ -3,7 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import type { QuantityPart } from '@/lib/format/measurementFormat';
 
 import { AppText } from './AppText';
-import { TEXT_STYLES } from './textStyles';
+import { getMaxFontScale, TEXT_STYLES } from './textStyles';
 
 interface QuantityProps {
   parts: readonly QuantityPart[];
@@ -27,6 +27,7 @@ export function Quantity({
             // On Android a nested line height applies to the whole line, so it equals the number's.
             <AppText
               color="muted"
+              maxFontSizeMultiplier={getMaxFontScale(variant)}
               style={{ letterSpacing: 0, lineHeight: TEXT_STYLES[variant].lineHeight }}
             >
               {index < parts.length - 1 ? ` ${unit}\u2002` : ` ${unit}`}

@@ -20,11 +20,13 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ header, footer, isScrollable = true, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
-  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
   const paddingBottom = isAboveTabBar ? 0 : Math.max(bottomInset, MIN_BOTTOM_PADDING);
   return (
     // Android is edge-to-edge and does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    // Left enabled, it would keep the height of the system bars as padding after the keyboard closes.
+    <KeyboardAvoidingView enabled={isKeyboardVisible} behavior="padding" style={{ flex: 1 }}>
       <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom }}>
         {header}
         <View className="flex-1">

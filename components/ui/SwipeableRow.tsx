@@ -7,6 +7,8 @@ import ReanimatedSwipeable, {
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
+const ACTION_WIDTH = 72;
+
 export interface SwipeAction {
   label: string;
   icon: IconName;
@@ -40,24 +42,25 @@ export function SwipeableRow({
 
   function renderActions(): ReactNode {
     return (
-      <View aria-hidden={!isOpen} className="flex-row">
-        {actions.map((action) => (
-          <Pressable
-            key={action.label}
-            role="button"
-            tabIndex={isOpen ? 0 : -1}
-            className={`min-w-[72px] items-center justify-center gap-0.5 px-2 active:opacity-80 ${action.backgroundClass}`}
-            onPress={() => {
-              swipeableRef.current?.close();
-              action.onPress();
-            }}
-          >
-            <Icon name={action.icon} color="onDeep" />
-            <AppText variant="smallBold" color="onDeep">
-              {action.label}
-            </AppText>
-          </Pressable>
-        ))}
+      // The width is reserved for the gesture; the buttons mount only once it starts.
+      <View className="flex-row" style={{ width: actions.length * ACTION_WIDTH }}>
+        {isOpen &&
+          actions.map((action) => (
+            <Pressable
+              key={action.label}
+              role="button"
+              className={`flex-1 items-center justify-center gap-0.5 active:opacity-80 ${action.backgroundClass}`}
+              onPress={() => {
+                swipeableRef.current?.close();
+                action.onPress();
+              }}
+            >
+              <Icon name={action.icon} color="onDeep" />
+              <AppText variant="smallBold" color="onDeep" maxFontSizeMultiplier={1.5}>
+                {action.label}
+              </AppText>
+            </Pressable>
+          ))}
       </View>
     );
   }

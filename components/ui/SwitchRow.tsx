@@ -31,7 +31,7 @@ export function SwitchRow({
       </View>
       <View>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

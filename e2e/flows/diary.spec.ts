@@ -36,7 +36,8 @@ test('logs a weight with two taps and its digits', async ({ page }) => {
   await openPreview(page, '/?diary=family');
   const weightField = page.getByRole('textbox', { name: 'Weight in kilograms' });
 
-  await weightField.click();
+  const { x, y } = await weightField.boundingBox();
+  await page.mouse.click(x + 10, y + 10);
   await expect(weightField).toHaveJSProperty('selectionStart', 0);
   await page.keyboard.type('69.4');
   await pressButton(page, 'Save entry');
@@ -49,7 +50,7 @@ test('keeps the field, the result and Save in the height that a keyboard leaves'
 }) => {
   await openPreview(page, '/?diary=family');
   const heightField = page.getByRole('textbox', { name: 'Height in centimeters' });
-  await heightField.click();
+  await heightField.focus();
 
   await page.setViewportSize({ width: 390, height: 440 });
 

@@ -48,7 +48,7 @@ it('names a corrupt month and exports the rest', async () => {
 it('saves to a corrupt month once the user has deleted it', async () => {
   const { services } = await launchWithFault('corrupt');
   await pressButton(/^Unreadable data/);
-  await pressButton('Delete unreadable data');
+  await pressButton('Delete this data');
   await pressButton('Delete');
   await pressButton('Go to Home');
 

@@ -13,7 +13,7 @@ async function pressByRole(role, name) {
 export const pressButton = (name) => pressByRole('button', name);
 export const pressLink = (name) => pressByRole('link', name);
 export const selectRadio = (name) => pressByRole('radio', name);
-export const selectTab = (name) => pressByRole('tab', name);
+export const selectTab = (name) => pressByRole(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 export async function emitEvent(element, eventName, ...eventData) {
   fireEvent(element, eventName, ...eventData);
