@@ -1,8 +1,8 @@
-import { range } from 'd3-array';
 import { calculateWeightAtBmi } from '@/lib/bmi/bmi';
 import { addCalendarDays, addCalendarMonths, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { Measurement } from '@/lib/diary/types';
 import { roundHalfUp } from '@/lib/math/rounding';
+import { range } from 'd3-array';
 import { randomLcg, randomNormal } from 'd3-random';
 
 export interface WeightSeriesShape {

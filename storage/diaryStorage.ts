@@ -20,7 +20,7 @@ export interface Diary extends ProfileWithEntries {
   goal: Goal | null;
   /** Months whose stored value still holds the old copy of an entry that moved to another month. */
   staleMonths: readonly CalendarMonth[];
-  hasUnreadableEntries: boolean;
+  unreadableMonths: readonly CalendarMonth[];
 }
 
 /** Resolves an interrupted move between months: the copy with the later `updatedAt` wins. */
@@ -52,7 +52,7 @@ function readDiary(snapshot: Snapshot, profileId: string, months: CalendarMonth[
   const readableMonths = monthEntries.filter((entries) => entries !== null);
   return {
     profile,
-    hasUnreadableEntries: readableMonths.length < months.length,
+    unreadableMonths: months.filter((_month, index) => monthEntries[index] === null),
     goal: snapshot.readValue(getGoalKey(profileId), isGoal),
     ...removeStaleCopies(([] as Entry[]).concat(...readableMonths)),
   };

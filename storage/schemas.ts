@@ -11,7 +11,7 @@ import { HEIGHT_UNITS, WEIGHT_UNITS } from '@/lib/units/units';
 import type { TypeGuard } from './snapshot';
 
 /** Every key of `schema` is required, and no value is coerced. */
-export function createTypeGuard<Value>(schema: Joi.Schema<Value>): TypeGuard<Value> {
+function createTypeGuard<Value>(schema: Joi.Schema<Value>): TypeGuard<Value> {
   return (value): value is Value =>
     !schema.validate(value, { convert: false, presence: 'required' }).error;
 }

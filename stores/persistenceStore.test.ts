@@ -88,3 +88,14 @@ it('keeps only the analytics opt-out of the settings when all data is deleted', 
     disclaimerAcceptedAt: null,
   });
 });
+
+it('imports around an unreadable month', async () => {
+  const { diaryStore, profileId } = await launchWithStoredText(JANUARY_KEY, '[{"id":');
+  const drafts = [createMeasurement('2027-01-02', 70), createMeasurement('2026-11-02', 70)];
+
+  expect(await diaryStore.addEntries(profileId, drafts, { source: 'csv' })).toEqual({
+    status: 'saved',
+    addedCount: 1,
+    rejectedCount: 1,
+  });
+});

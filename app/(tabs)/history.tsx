@@ -42,7 +42,7 @@ export default function HistoryScreen(): ReactNode {
         diary={diary}
         hiddenCount={hiddenCount}
         header={
-          diary.hasUnreadableEntries ? (
+          diary.unreadableMonths.length > 0 ? (
             <View className="px-3 pb-3">
               <UnreadableDataBanner />
             </View>

@@ -24,7 +24,8 @@ function describeLatestEntry(
   locale: DeviceLocale,
 ): string {
   const latestEntry = diary.entries.at(-1);
-  if (!latestEntry) return diary.hasUnreadableEntries ? 'Entries can’t be read' : 'No entries yet';
+  if (!latestEntry)
+    return diary.unreadableMonths.length > 0 ? 'Entries can’t be read' : 'No entries yet';
   const { measuredAt, weightKg } = latestEntry;
   const dayText =
     getRelativeDayName(measuredAt, currentDate)?.toLowerCase() ??

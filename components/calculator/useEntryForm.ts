@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -27,6 +27,7 @@ interface EntryFormValues {
   measuredAt: CalendarDate | null;
 }
 
+const DOUBLE_TAP_WINDOW_MS = 1000;
 const UNTOUCHED_VALUES: EntryFormValues = { weight: null, height: null, measuredAt: null };
 
 export interface EntryForm {
@@ -53,6 +54,8 @@ export function useEntryForm({ profile, entries }: Diary, editedEntry?: Entry): 
   const { field: dateField } = useController({ control, name: 'measuredAt' });
   const { isDirty } = useFormState({ control });
   const [lastSave, setLastSave] = useState<{ measurement: Measurement; result: SaveEntryResult }>();
+
+  const lastResetTimeRef = useRef(-Infinity);
 
   const dateRange = getEntryDateRange(profile, currentDate);
   const measuredAt = dateField.value ?? editedEntry?.measuredAt ?? currentDate;
@@ -93,10 +96,17 @@ export function useEntryForm({ profile, entries }: Diary, editedEntry?: Entry): 
     submitForm(saveMeasurement) {
       Keyboard.dismiss();
       return handleSubmit(async () => {
-        if (!measurement) return;
+        // A save resets the date, so the duplicate rule alone would not catch its second tap.
+        if (
+          !measurement ||
+          (!isDirty && Date.now() - lastResetTimeRef.current < DOUBLE_TAP_WINDOW_MS)
+        )
+          return;
         const result = await saveMeasurement(measurement);
         setLastSave({ measurement, result });
-        if (result.status === 'saved' && !editedEntry) reset();
+        if (result.status !== 'saved' || editedEntry) return;
+        reset();
+        lastResetTimeRef.current = Date.now();
       })();
     },
   };

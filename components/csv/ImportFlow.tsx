@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { ProfileForm } from '@/components/profiles/ProfileForm';
@@ -33,6 +34,9 @@ export function ImportFlow({ file: { fileName, csvText } }: { file: CsvFile }): 
   const [run, setRun] = useState<ImportRun>();
   const { result, isStale, completedFraction } = useCsvParse(csvText, answers);
   const header = <ScreenHeader title="Import" />;
+
+  // The screen stays open during the writes, so that their result and Undo are never missed.
+  usePreventRemove(run !== undefined && !run.result, () => undefined);
 
   async function applyPlan(plan: ImportPlan): Promise<void> {
     analytics.track('feature_used', { feature: 'csv_import' });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { DetailList } from '@/components/ui/DetailList';
 import { useLocale } from '@/context/servicesContext';
-import type { EntryRow } from '@/lib/csv/types';
+import type { ParsedRow } from '@/lib/csv/types';
 import { formatDate } from '@/lib/format/dateFormat';
 import { formatMeasurement } from '@/lib/format/measurementFormat';
 import type { UnitPreferences } from '@/lib/units/units';
@@ -10,7 +10,7 @@ import type { UnitPreferences } from '@/lib/units/units';
 const SAMPLE_ROW_COUNT = 3;
 
 interface SampleRowsProps {
-  rows: readonly EntryRow[];
+  rows: readonly ParsedRow[];
   units: UnitPreferences;
 }
 

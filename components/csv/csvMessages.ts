@@ -39,6 +39,7 @@ export function describeRowProblem(
     dayLimitReached: `That day already has ${MAX_ENTRIES_PER_DAY} entries.`,
     extraCells:
       'It has more values than there are columns. Put quotes around a value with a comma.',
+    unreadableData: 'The saved entries of that month can’t be read, so nothing is added to it.',
     markedDeleted: 'The file marks it as deleted.',
     otherMetric: `${quotedText} isn’t body weight.`,
     otherTable: 'It belongs to another table in the file.',

@@ -66,12 +66,19 @@ export function describeForecast(
   };
 }
 
-/** Returns null for a goal without a target date. */
+/** Returns null if weight remains to go and the goal has no target date. */
 export function describeRequiredRate(
   { remainingDays, remainingDisplayValue }: GoalProgress,
   unit: WeightUnit,
   locale: DeviceLocale,
 ): Message | null {
+  if (remainingDisplayValue === 0) {
+    return {
+      icon: 'flag-outline',
+      title: 'Latest entry is at the target',
+      description: 'It counts as reached once your trend gets there too.',
+    };
+  }
   if (remainingDays === null) return null;
   if (remainingDays <= 0) {
     return {

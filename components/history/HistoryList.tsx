@@ -12,7 +12,7 @@ import type { Diary } from '@/stores/diary/diaryState';
 import { EntryRow } from './EntryRow';
 
 /** FlashList computes a layout for every item, so a long diary is given to it in growing parts. */
-const INITIAL_ITEM_LIMIT = 200;
+const INITIAL_ITEM_LIMIT = 40;
 
 interface HistoryListProps {
   diary: Diary;
@@ -74,7 +74,7 @@ export function HistoryList({
       ListFooterComponent={footer}
       // By default FlashList would keep a newly saved first row scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReachedThreshold={8}
+      onEndReachedThreshold={2}
       onEndReached={() => setItemLimit(Math.max(itemLimit, 2 * items.length))}
     />
   );

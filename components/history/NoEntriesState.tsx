@@ -8,7 +8,7 @@ import { useActiveDiary } from '@/context/storesContext';
 
 /** Shown in place of content that needs an entry. Unreadable entries are never reported as none. */
 export function NoEntriesState({ description }: { description: string }): ReactNode {
-  if (useActiveDiary().hasUnreadableEntries) {
+  if (useActiveDiary().unreadableMonths.length > 0) {
     return (
       <EmptyState
         icon="warning-outline"

@@ -1,5 +1,5 @@
-import { pickCsvFile, pressButton, selectRadio, suspendTimers } from '../support/actions';
-import type { Scene } from '../support/scene';
+import { pickCsvFile, pressButton, selectRadio } from '../support/actions';
+import { suspendTimers, type Scene } from '../support/scene';
 
 const IMPORT_URL = '/import-export?diary=family';
 const UNITLESS_CSV =

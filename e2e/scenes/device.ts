@@ -1,7 +1,7 @@
 import { SLOW_READ_DELAY_MS } from '@/test/health.fake';
 
-import { pressButton, selectTab, suspendTimers } from '../support/actions';
-import type { Scene } from '../support/scene';
+import { pressButton, selectTab } from '../support/actions';
+import { suspendTimers, type Scene } from '../support/scene';
 
 const REMINDER_URL = '/reminder?diary=family';
 const HEALTH_URL = '/health-sync?diary=family&plus';

@@ -1,7 +1,7 @@
 import { SLOW_ANSWER_DELAY_MS } from '@/dev/billing.fake';
 
-import { pressButton, suspendTimers } from '../support/actions';
-import type { Scene } from '../support/scene';
+import { pressButton } from '../support/actions';
+import { suspendTimers, type Scene } from '../support/scene';
 
 const PAYWALL_URL = '/paywall?diary=family';
 

@@ -38,7 +38,9 @@ export function getFirstEntryRow(page: Page) {
 
 export async function swipeFirstEntryRow(page: Page) {
   await getFirstEntryRow(page).hover();
-  const { x, y, width, height } = await getFirstEntryRow(page).boundingBox();
+  const { x, y, width, height } = await getFirstEntryRow(page).evaluate((row) =>
+    row.getBoundingClientRect(),
+  );
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + 40, y + height / 2, { steps: 12 });
@@ -52,13 +54,4 @@ export async function pickCsvFile(page: Page, csvText: string, buttonName = 'Cho
   await (
     await fileChooser
   ).setFiles({ name: 'weight.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText) });
-}
-
-/** Keeps the timers of `delayMs` from firing, which holds the app in a transient state. */
-export function suspendTimers(page: Page, delayMs: number) {
-  return page.evaluate((suspendedDelayMs) => {
-    const startTimer = window.setTimeout;
-    window.setTimeout = (callback, requestedDelayMs) =>
-      requestedDelayMs === suspendedDelayMs ? 0 : startTimer(callback, requestedDelayMs);
-  }, delayMs);
 }

@@ -33,3 +33,12 @@ export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') 
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   });
 }
+
+/** Keeps the timers of `delayMs` from firing, which holds the app in a transient state. */
+export function suspendTimers(page: Page, delayMs: number) {
+  return page.evaluate((suspendedDelayMs) => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (callback, requestedDelayMs) =>
+      requestedDelayMs === suspendedDelayMs ? 0 : startTimer(callback, requestedDelayMs);
+  }, delayMs);
+}

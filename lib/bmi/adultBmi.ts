@@ -14,7 +14,7 @@ export const ADULT_THRESHOLDS = {
   obesity3: 40,
 } as const;
 
-export const HEALTHY_BMI_RANGE: Range = { min: ADULT_THRESHOLDS.normal, max: 24.9 };
+const HEALTHY_BMI_RANGE: Range = { min: ADULT_THRESHOLDS.normal, max: 24.9 };
 
 export function classifyAdultBmi(bmi: number): AdultCategory {
   const roundedBmi = roundBmi(bmi);

@@ -1,7 +1,12 @@
-import { min } from 'd3-array';
+import { cross } from 'd3-array';
 
-import { COLUMN_NAMES, OTHER_METRIC_PATTERN, type ColumnRole } from './columnNames';
-import { CSV_UNITS, type Dimension } from './csvUnits';
+import {
+  COLUMN_NAMES,
+  OTHER_DATE_PATTERN,
+  OTHER_METRIC_PATTERN,
+  type ColumnRole,
+} from './columnNames';
+import { CSV_UNITS, type CsvUnit, type Dimension } from './csvUnits';
 import { isDateCell, parseDateOrSerialCell } from './dateCell';
 import { getCell, type Column, type Table } from './findTable';
 import { getLabelUnit, hasRole, isMeasurementLabel } from './labels';
@@ -61,37 +66,59 @@ export function chooseDateColumn(table: Table, log: QuestionLog): Column | undef
     namedColumns.some((column) => column.name === name),
   );
   const rows = sampleRows(table);
-  const candidates = preferredName
-    ? namedColumns.filter((column) => column.name === preferredName)
-    : table.columns.filter(
-        (column) =>
-          !hasRole(column, 'birthDate') && rows.some((row) => isDateCell(getCell(row, column))),
-      );
+  const isAlternative = (column: Column): boolean =>
+    (!preferredName || (preferredName !== 'date' && /\bdate\b/.test(column.name))) &&
+    !OTHER_DATE_PATTERN.test(column.name) &&
+    rows.some((row) => isDateCell(getCell(row, column)));
+  const candidates = table.columns.filter(
+    (column) => column.name === preferredName || isAlternative(column),
+  );
   if (candidates.length > 1) return askForColumn('dateColumn', candidates, table, log);
   return candidates[0] ?? findColumn(table, 'date');
 }
 
-/** Finds "st" beside "lb", or "ft" beside "in", unless the second column repeats the whole value. */
+/** Returns true if most values of `column` are less than one `majorUnit`, rather than whole measurements. */
+function holdsRemainders(table: Table, column: Column, majorUnit: CsvUnit): boolean {
+  const { baseCount, minorUnit } = CSV_UNITS[majorUnit];
+  if (!minorUnit) return false;
+  const values = sampleRows(table)
+    .map((row) => parseQuantityCell(getCell(row, column))?.value ?? 0)
+    .filter(Boolean);
+  const remainders = values.filter((value) => value * CSV_UNITS[minorUnit].baseCount < baseCount);
+  return remainders.length >= values.length / 2;
+}
+
+/** Finds "st" with "lb", "lb" with "oz", or "ft" with "in". */
 function findCompoundColumns(
   candidates: Column[],
   table: Table,
   dimension: Dimension,
 ): MeasurementColumns | undefined {
-  const majorUnit = dimension === 'weight' ? 'st' : 'ft';
-  const { minorUnit, baseCount } = CSV_UNITS[majorUnit];
-  const holdsRemainders = (candidate: Column): boolean => {
-    const values = sampleRows(table).map(
-      (row) => parseQuantityCell(getCell(row, candidate))?.value,
-    );
-    return (min(values, (value) => value) ?? 0) < baseCount;
-  };
-  const column = candidates.find((candidate) => getLabelUnit(candidate, dimension) === majorUnit);
-  const minorColumn =
-    column &&
-    candidates.find(
-      (candidate) => getLabelUnit(candidate, dimension) === minorUnit && holdsRemainders(candidate),
-    );
-  return column && minorColumn && { column, minorColumn };
+  return cross(candidates, candidates, (column, minorColumn) => ({ column, minorColumn })).find(
+    ({ column, minorColumn }) => {
+      const unit = getLabelUnit(column, dimension);
+      return (
+        unit &&
+        getLabelUnit(minorColumn, dimension) === CSV_UNITS[unit].minorUnit &&
+        holdsRemainders(table, minorColumn, unit)
+      );
+    },
+  );
+}
+
+/** Adds the untitled column after stones or feet, as under a merged header cell or without a header. */
+export function addUntitledMinorColumn(
+  table: Table,
+  columns: MeasurementColumns,
+  { dimension, chosenUnit }: { dimension: Dimension; chosenUnit: string | undefined },
+): MeasurementColumns {
+  const unit = getLabelUnit(columns.column, dimension) ?? chosenUnit;
+  const nextColumn = table.columns[columns.column.index + 1];
+  if (columns.minorColumn || (unit !== 'st' && unit !== 'ft') || nextColumn?.title !== '')
+    return columns;
+  return holdsRemainders(table, nextColumn, unit)
+    ? { ...columns, minorColumn: nextColumn }
+    : columns;
 }
 
 /** Returns the numeric columns, other than `usedColumns`, that are not named as another metric. */

@@ -37,6 +37,7 @@ export const COLUMN_NAMES = {
     'scale weight',
     'recorded weight',
     'actual weight',
+    'current weight',
     'wt',
     'gewicht',
     'körpergewicht',
@@ -56,6 +57,9 @@ export const COLUMN_NAMES = {
     'height',
     'body height',
     'stature',
+    'length',
+    'height length',
+    'length height',
     'ht',
     'größe',
     'grösse',
@@ -71,22 +75,6 @@ export const COLUMN_NAMES = {
   metric: ['metric', 'type', 'measurement', 'measurement type', 'data type'],
   value: ['value', 'amount', 'quantity'],
   deleted: ['deleted', 'is deleted'],
-  person: [
-    'profile',
-    'person',
-    'name',
-    'first name',
-    'nickname',
-    'user',
-    'user name',
-    'username',
-    'user id',
-    'member',
-    'child',
-    'patient',
-    'who',
-    'email',
-  ],
   id: ['id'],
   profile: ['profile'],
   kind: ['kind'],
@@ -99,3 +87,10 @@ export type ColumnRole = keyof typeof COLUMN_NAMES;
 /** A column whose name has one of these words is never offered as the body weight. */
 export const OTHER_METRIC_PATTERN =
   /\b(fat|lean|muscle|bone|water|hydration|bmi|goal|target|trend|change|loss|lost|gain|height|waist|steps|calories|distance|heart|sleep|reps)\b/;
+
+/** A column whose name has one of these words can tell several people apart. */
+export const PERSON_PATTERN =
+  /^(?!.*\b(source|device|app|scale|file)\b).*\b(profile|person|name|nickname|user|username|members?|child|patient|who|email|benutzer|utilisateur|usuario|nom|nombre)\b/;
+
+/** A date column whose name has one of these stems is not the date of the measurement. */
+export const OTHER_DATE_PATTERN = /\b(creat|updat|modif|export|end|birth|dob|goal|target)/;

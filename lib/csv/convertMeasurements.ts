@@ -73,13 +73,14 @@ function convertCell(
   const { text, unit } = cell;
   if (!unit || getDimension(unit) !== dimension) return { reason: invalidReason, text };
 
-  const { appUnit, baseCount } = CSV_UNITS[unit];
+  const { appUnit, baseCount, minorUnit } = CSV_UNITS[unit];
   const splitsFraction = notation === 'compound' && hasAmbiguousFraction(cell, dimension);
   const majorValue = splitsFraction ? Math.floor(cell.value) : cell.value;
   const minorValue = splitsFraction ? Number(cell.fractionText) : (cell.minorValue ?? 0);
-  if (minorValue >= baseCount) return { reason: invalidReason, text };
+  const minorBaseValue = minorValue * CSV_UNITS[minorUnit ?? unit].baseCount;
+  if (minorBaseValue >= baseCount) return { reason: invalidReason, text };
 
-  const metricValue = convertToMetric(majorValue * baseCount + minorValue, appUnit);
+  const metricValue = convertToMetric(majorValue * baseCount + minorBaseValue, appUnit);
   return getMetricSchema(appUnit).validate(metricValue).error
     ? { reason: rangeReason, text, unit: appUnit }
     : metricValue;

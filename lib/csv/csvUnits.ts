@@ -1,7 +1,7 @@
 import { INCHES_PER_FOOT, POUNDS_PER_STONE, UNIT_DEFINITIONS, type Unit } from '@/lib/units/units';
 
 export type Dimension = 'weight' | 'height';
-export type CsvUnit = 'kg' | 'g' | 'lb' | 'st' | 'cm' | 'm' | 'in' | 'ft';
+export type CsvUnit = 'kg' | 'g' | 'oz' | 'lb' | 'st' | 'cm' | 'm' | 'in' | 'ft';
 
 interface CsvUnitDefinition {
   appUnit: Unit;
@@ -19,7 +19,8 @@ export const CSV_UNITS: Record<CsvUnit, CsvUnitDefinition> = {
     spellings: ['kg', 'kgs', 'kilo', 'kilos', 'kilogram', 'kilograms', 'кг'],
   },
   g: { appUnit: 'kg', baseCount: 0.001, spellings: ['g', 'gram', 'grams'] },
-  lb: { appUnit: 'lb', baseCount: 1, spellings: ['lb', 'lbs', 'pound', 'pounds'] },
+  oz: { appUnit: 'lb', baseCount: 1 / 16, spellings: ['oz', 'ounce', 'ounces'] },
+  lb: { appUnit: 'lb', baseCount: 1, minorUnit: 'oz', spellings: ['lb', 'lbs', 'pound', 'pounds'] },
   st: {
     appUnit: 'st',
     baseCount: POUNDS_PER_STONE,

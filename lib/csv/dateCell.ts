@@ -46,7 +46,7 @@ function parseDatePart(text = ''): number {
   return Number.isNaN(value) ? MONTH_PREFIXES.indexOf(text.slice(0, 3).toLowerCase()) + 1 : value;
 }
 
-export function parseDateCell(text: string): DateCell | null {
+function parseDateCell(text: string): DateCell | null {
   const { dateText, time } = splitTimeSuffix(
     normalizeValueText(text).replace(WEEKDAY_PREFIX_PATTERN, ''),
   );

@@ -48,13 +48,13 @@ export function resolveDateCell(
   };
 }
 
-/** Detects 26/03/02, 26/03/09: all parts have two digits, and the first varies less than the last. */
+/** Detects 26/03/02, 26/03/09: all parts have two digits, and the first varies less than another. */
 function canBeYearFirst(cells: readonly DateCell[]): boolean {
   const countDistinctParts = (index: number): number =>
     new Set(cells.map((cell) => cell.parts[index])).size;
   return (
     cells.every(({ parts }) => parts[1] <= 12 && parts[2] <= 31) &&
-    countDistinctParts(0) < countDistinctParts(2)
+    countDistinctParts(0) < Math.max(countDistinctParts(1), countDistinctParts(2))
   );
 }
 

@@ -64,8 +64,19 @@ function isComment(row: CsvRow): boolean {
   return /^(#|\/\/)/.test(row.cells[0] ?? '') && !isDataRow(row);
 }
 
-function getHeaderSignature(row: CsvRow | undefined): string | undefined {
-  return row?.cells.join().toLowerCase();
+/** A note such as "Start,,new diet" is no header: only "date" or the table's own date name opens one. */
+function isTableStart(row: CsvRow, columns: Column[]): boolean {
+  return readHeaderLabels(row).some(
+    (label) =>
+      hasRole(label, 'date') &&
+      (label.name === 'date' || columns.some(({ name }) => name === label.name)),
+  );
+}
+
+function repeatsHeader({ cells }: CsvRow, header: CsvRow | undefined): boolean {
+  return cells.every(
+    (cell, index) => !cell || cell.toLowerCase() === header?.cells[index]?.toLowerCase(),
+  );
 }
 
 /** Returns the index of the first data row. The header, if there is one, is the row before it. */
@@ -86,15 +97,21 @@ export function findTable(allRows: CsvRow[]): Table {
   const precedingRow = allRows[dataStartIndex - 1];
   const header =
     precedingRow && readHeaderLabels(precedingRow).length > 0 ? precedingRow : undefined;
-  const firstRow = allRows[dataStartIndex];
+  const bodyRows = allRows.slice(dataStartIndex);
+  const [firstRow] = bodyRows;
   const unitsRow = header && firstRow && isUnitsRow(firstRow) ? firstRow : undefined;
+  const columnCount = header?.cells.length ?? max(bodyRows, (row) => row.cells.length) ?? 0;
+  const columns = range(Math.min(columnCount, MAX_COLUMNS)).map((index) => {
+    const title = [header?.cells[index], unitsRow?.cells[index]].filter(Boolean).join(' ');
+    return { index, title, ...parseLabel(title) };
+  });
 
   const rows: CsvRow[] = [];
   const skippedRows: SkippedRow[] = [];
   let isInOtherTable = false;
-  for (const row of allRows.slice(dataStartIndex)) {
-    if (readHeaderLabels(row).some((label) => hasRole(label, 'date'))) {
-      isInOtherTable = getHeaderSignature(row) !== getHeaderSignature(header);
+  for (const row of bodyRows) {
+    if (isTableStart(row, columns)) {
+      isInOtherTable = !repeatsHeader(row, header);
     } else if (isInOtherTable) {
       skippedRows.push({ lineNumber: row.lineNumber, reason: 'otherTable' });
     } else if (row !== unitsRow && !isComment(row)) {
@@ -102,11 +119,6 @@ export function findTable(allRows: CsvRow[]): Table {
     }
   }
 
-  const columnCount = header?.cells.length ?? max(rows, (row) => row.cells.length) ?? 0;
-  const columns = range(Math.min(columnCount, MAX_COLUMNS)).map((index) => {
-    const title = [header?.cells[index], unitsRow?.cells[index]].filter(Boolean).join(' ');
-    return { index, title, ...parseLabel(title) };
-  });
   const preambleRows = allRows.slice(0, dataStartIndex).filter((row) => row !== header);
   return { preambleRows, hasHeader: header !== undefined, columns, rows, skippedRows };
 }

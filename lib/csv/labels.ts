@@ -12,6 +12,7 @@ const SEPARATOR_PATTERN = /[\s_\-()[\]{}（）#:;,./\\*+&="']+/;
 
 export function parseLabel(text: string): Label {
   const words = text
+    .replace('+/-', ' change ')
     .replace(CAMEL_CASE_PATTERN, '$1 $2')
     .toLowerCase()
     .split(SEPARATOR_PATTERN)

@@ -1,4 +1,5 @@
 import { findColumn, type MeasurementColumns } from './chooseColumns';
+import { OTHER_METRIC_PATTERN } from './columnNames';
 import type { CsvUnit, Dimension } from './csvUnits';
 import { getCell, type Column, type Table } from './findTable';
 import { getLabelUnit, parseLabel } from './labels';
@@ -7,7 +8,9 @@ import { normalizeValueText } from './valueText';
 
 /** What apps and people write for a value that was not measured. */
 const PLACEHOLDER_PATTERN = /^([-–—]*|#?n\/?a|null|none|nan)$/i;
-const BARE_NUMBER_PATTERN = /^\+?[\d.,]+(e[+-]?\d+)?$/i;
+/** One number without a unit, or two as in "12 11" and "5-9". */
+const BARE_NUMBERS_PATTERN = /^(\+?[\d.,]+(?:e[+-]?\d+)?)(?:[\s:-]+([\d.,]+))?$/i;
+const ZERO_PATTERN = /^0([.,]0*)?$/;
 /** A number with its unit, as in "Goal weight: 70 kg", says nothing of the unit of the data. */
 const NUMBER_WITH_WORD_PATTERN = /\d\s*[a-z]+/gi;
 
@@ -18,6 +21,7 @@ function findPreambleUnit({ preambleRows }: Table, dimension: Dimension): CsvUni
     .filter(({ name }) =>
       name.split(' ').some((word) => ['unit', 'units', dimension, `${dimension}s`].includes(word)),
     )
+    .filter(({ name }) => !OTHER_METRIC_PATTERN.test(name))
     .flatMap((label) => label.units);
   return getLabelUnit({ name: '', units }, dimension);
 }
@@ -50,8 +54,11 @@ export function createMeasurementTextReader(
 
   return (row) => {
     const text = getValueCell(row, column);
-    const unitText = BARE_NUMBER_PATTERN.test(text) && getUnitText(row);
-    const majorText = unitText ? `${text} ${unitText}` : text;
+    if (dimension === 'height' && ZERO_PATTERN.test(text)) return '';
+    const unitText = getUnitText(row);
+    const [, majorNumber, minorNumber = ''] = BARE_NUMBERS_PATTERN.exec(text) ?? [];
+    const majorText =
+      unitText && majorNumber ? `${majorNumber} ${unitText} ${minorNumber}`.trim() : text;
     return text && minorColumn
       ? `${majorText} ${getValueCell(row, minorColumn)}`.trim()
       : majorText;

@@ -24,6 +24,8 @@ describe('layout', () => {
     ['a unit column', 'Date,Weight,Unit\n2026-03-16,80.6,kgs'],
     ['a row of units', 'Date,Weight\n,(kg)\n2026-03-16,80.6'],
     ['a unit in the cell and no header', '2026-03-16,80.6\u00a0kg'],
+    ['a column of changes', 'Date,Current weight (kg),+/- kg\n2026-03-16,80.6,2.5'],
+    ['a shorter repeated header', 'Date,kg,Notes\nDate,kg\n2026-03-16,80.6'],
     ['grams', 'timestamp,weight grams\n2026-03-16,80600'],
     [
       'other weight-like columns',
@@ -38,6 +40,16 @@ describe('layout', () => {
     ['a repeated header', 'date,weight_kg\ndate,weight_kg\n2026-03-16,80.6'],
   ])('reads a file with %s', async (_description, csvText) => {
     expect(await parseText(csvText)).toMatchObject({ rows: [EXPECTED_ROW], skippedRows: [] });
+  });
+
+  it.each([
+    ['a note', 'Date,kg,Notes\nStart,,new diet\n2026-03-16,80.6'],
+    ['formula zeros', 'Date,kg,lb,st\n2026-03-09,,0,0\n2026-03-16,80.6,177.7,12.7'],
+  ])('continues after a row of %s', async (_description, csvText) => {
+    expect(await parseText(csvText)).toMatchObject({
+      rows: [EXPECTED_ROW],
+      skippedRows: [{ lineNumber: 2 }],
+    });
   });
 
   it('orders the readings of a day by time', async () => {
@@ -98,6 +110,11 @@ describe('units', () => {
     ['Weight', '12st 11lb', 81.193],
     ['Weight', '12 stone 11', 81.193],
     ['st,lbs', '12,11', 81.193],
+    ['Weight (st/lb),', '12,11', 81.193],
+    ['Weight (st lb)', '12-11', 81.193],
+    ['Weight', '12 st. 11 lbs.', 81.193],
+    ['lbs,oz', '28,14', 13.097],
+    ['Weight', '28 lb 14 oz', 13.097],
     ['st,lbs', '13,', 82.554],
     ['Weight (st),Weight (lb)', '13,182', 82.554],
     ['Weight (kg)', '179.4 lbs', 81.374],
@@ -111,6 +128,9 @@ describe('units', () => {
     ['Height (in)', '69', 175.26],
     ['Height', `5'9"`, 175.26],
     ['Height ft,Height in', '5,9', 175.26],
+    ['Height (ft/in),', '5,9', 175.26],
+    ['Length (cm)', '92', 92],
+    ['Height (cm)', '0', undefined],
     ['Height in m', '1.78', 178],
     ['Height (cm)', '--', undefined],
   ])('reads the height under %s from %s', async (header, cells, heightCm) => {
@@ -128,6 +148,32 @@ describe.each(
       'Goal weight: 70 kg\nDate,Weight (kg/lb)\n2026-03-16,179.4',
       'lb',
       { weightKg: 81.374 },
+    ],
+    [
+      'weightUnit',
+      'Goal weight (kg),70\nDate,Weight\n2026-03-16,179.4',
+      'lb',
+      { weightKg: 81.374 },
+    ],
+    [
+      'weightUnit',
+      '2026-03-16,12,11',
+      'st',
+      { weightKg: 81.193 },
+      { weightColumn: '1', heightColumn: 'none' },
+    ],
+    ['dateOrder', 'Date,kg\n26/01/01,80\n26/02/01,80', 'ymd', { measuredAt: '2026-01-01' }],
+    [
+      'dateColumn',
+      'Timestamp,Date of weigh-in,kg\n3/20/2026 10:00,3/14/2026,80',
+      '1',
+      { measuredAt: '2026-03-14' },
+    ],
+    [
+      'person',
+      'Time,Family Members,kg\n2026-03-16,Ann,60\n2026-03-16,Bob,90',
+      'Bob',
+      { weightKg: 90 },
     ],
     ['heightUnit', 'Date,kg,Height\n2026-03-16,80,69', 'in', { heightCm: 175.26 }],
     ['dateOrder', 'Date,kg\n02/03/2026,80', 'mdy', { measuredAt: '2026-02-03' }],
@@ -177,6 +223,8 @@ describe('bad input', () => {
     ['2026-03-09,809,178,', 'weightOutOfRange'],
     ['2026-03-09,81,17,', 'heightOutOfRange'],
     ['2026-03-09,81,178,true', 'markedDeleted'],
+    ['2026-03-09,81,55,,', 'extraCells'],
+    ['2026-03-09,81.45.6,178,', 'invalidWeight'],
     ['2026-03-09,81,55,178,false', 'extraCells'],
   ])('skips %s as %s, under its line number', async (line, reason) => {
     const result = await parseText(

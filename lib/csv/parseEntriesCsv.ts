@@ -2,7 +2,11 @@ import { ascending } from 'd3-array';
 
 import { forEachBatch } from '@/lib/async/batches';
 
-import { chooseDateColumn, chooseMeasurementColumns } from './chooseColumns';
+import {
+  addUntitledMinorColumn,
+  chooseDateColumn,
+  chooseMeasurementColumns,
+} from './chooseColumns';
 import { createMeasurementConverter } from './convertMeasurements';
 import { chooseDateOrder } from './dateOrder';
 import { findTable, type Table } from './findTable';
@@ -14,7 +18,7 @@ import { selectPersonRows } from './selectRows';
 import {
   MAX_DATA_ROWS,
   type AmbiguousCsv,
-  type EntryRow,
+  type ParsedRow,
   type ParseOptions,
   type ParseResult,
   type SkippedRow,
@@ -30,7 +34,7 @@ export function compareLineNumbers(first: SkippedRow, second: SkippedRow): numbe
 }
 
 /** Readings of one day without times follow the direction of the file, which can be newest first. */
-function sortOldestFirst(rows: EntryRow[]): EntryRow[] {
+function sortOldestFirst(rows: ParsedRow[]): ParsedRow[] {
   const [firstRow, lastRow] = [rows[0], rows.at(-1)];
   const lineDirection =
     firstRow &&
@@ -77,7 +81,7 @@ async function parseTable(
   const profileReader =
     profileColumns && createProfileReader(profileColumns, dateOrder, currentDate);
   const context = { currentDate, dateOrder, convertWeight, convertHeight, profileReader };
-  const rows: EntryRow[] = [];
+  const rows: ParsedRow[] = [];
   const invalidRows: SkippedRow[] = [];
   const addRecord = (record: CsvRecord): void => {
     const result = validateRecord(record, context);
@@ -121,16 +125,35 @@ export async function parseEntriesCsv(
   if (!Array.isArray(allRows)) return allRows;
   const table = findTable(allRows);
   if (table.rows.length === 0) return { status: 'rejected', reason: 'noRows' };
-  if (table.rows.length > MAX_DATA_ROWS) return { status: 'rejected', reason: 'tooManyRows' };
+  const hasProfileColumns = findProfileColumns(table) !== null;
+  // A full export can exceed the limit by its rows for profiles without entries.
+  if (table.rows.length > MAX_DATA_ROWS && !hasProfileColumns)
+    return { status: 'rejected', reason: 'tooManyRows' };
 
   const log = createQuestionLog(options);
   const date = chooseDateColumn(table, log);
   const weight = date && chooseMeasurementColumns(table, 'weight', [date], log);
   const height =
     date && weight && chooseMeasurementColumns(table, 'height', [date, weight.column], log);
-  const rows = weight && !findProfileColumns(table) ? selectPersonRows(table, log) : table.rows;
+  const rows = weight && !hasProfileColumns ? selectPersonRows(table, log) : table.rows;
   if (log.requiredOptions.length > 0) return createAmbiguousResult(log);
   if (!date || !weight) return { status: 'rejected', reason: date ? 'noWeights' : 'noDates' };
 
-  return parseTable({ ...table, rows }, { date, weight, height }, log, options);
+  const columns: ColumnSelection = {
+    date,
+    weight:
+      height?.column.index === weight.column.index + 1
+        ? weight
+        : addUntitledMinorColumn(table, weight, {
+            dimension: 'weight',
+            chosenUnit: options.weightUnit,
+          }),
+    height:
+      height &&
+      addUntitledMinorColumn(table, height, {
+        dimension: 'height',
+        chosenUnit: options.heightUnit,
+      }),
+  };
+  return parseTable({ ...table, rows }, columns, log, options);
 }

@@ -1,16 +1,20 @@
 import { extent, group, sum } from 'd3-array';
 
 import type { CalendarDate } from '@/lib/dates/calendarDate';
-import { exceedsTotalLimit, partitionMeasurements } from '@/lib/diary/entryRules';
+import {
+  exceedsTotalLimit,
+  partitionMeasurements,
+  type EntryDestination,
+} from '@/lib/diary/entryRules';
 import { getEntryDateRange, isSameProfile } from '@/lib/diary/profileRules';
 import type { Measurement, ProfileWithEntries } from '@/lib/diary/types';
 import { isInRange, type Range } from '@/lib/math/range';
 
 import { compareLineNumbers } from './parseEntriesCsv';
-import type { CsvProfile, EntryRow, ParsedCsv, SkippedRow } from './types';
+import type { CsvProfile, ParsedRow, ParsedCsv, SkippedRow } from './types';
 
 export interface ImportContext {
-  diaries: readonly ProfileWithEntries[];
+  diaries: readonly (ProfileWithEntries & Pick<EntryDestination, 'unreadableMonths'>)[];
   currentDate: CalendarDate;
   /** Receives the rows of a file without profile columns. */
   destination: CsvProfile | undefined;
@@ -44,7 +48,7 @@ export interface ImportPlan {
 
 function planProfileImport(
   profile: CsvProfile,
-  rows: EntryRow[],
+  rows: ParsedRow[],
   context: ImportContext,
 ): ProfileImport {
   const diary = context.diaries.find((candidate) => isSameProfile(candidate.profile, profile));
@@ -60,6 +64,7 @@ function planProfileImport(
   const { accepted, duplicates, rejected } = partitionMeasurements(candidates, {
     profile,
     entries: diary?.entries ?? [],
+    unreadableMonths: diary?.unreadableMonths,
     currentDate: context.currentDate,
   });
   for (const { measurement, error } of rejected) {
@@ -81,9 +86,9 @@ function planProfileImport(
 /** Returns an adult's rows that a child profile could hold: ages 2 to 19, with their own height. */
 function findChildhoodRows(
   profile: CsvProfile,
-  rows: EntryRow[],
+  rows: ParsedRow[],
   currentDate: CalendarDate,
-): Set<EntryRow> {
+): Set<ParsedRow> {
   if (profile.kind === 'child') return new Set();
   const childhood = getEntryDateRange({ ...profile, kind: 'child' }, currentDate);
   return new Set(

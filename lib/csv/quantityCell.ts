@@ -13,7 +13,7 @@ export interface QuantityCell {
 }
 
 const QUANTITY_PATTERN =
-  /^\+?(\d+)(?:[.,](\d*))?(e[+-]?\d+)?\s*(?:([^\d\s.,]+)\.?(?:,?\s*(\d+(?:[.,]\d+)?)\s*([^\d\s.,]+)?\.?)?)?$/i;
+  /^\+?(\d+)(?:[.,](\d*))?(e[+-]?\d+)?\s*(?:([^\d\s.,]+)\.?,?\s*)?(?:(?<![\d.,])(\d+(?:[.,]\d+)?)\s*([^\d\s.,]+)?\.?)?$/i;
 const MAX_TEXT_LENGTH = 40;
 
 export function parseQuantityCell(text: string): QuantityCell | null {
@@ -30,8 +30,8 @@ export function parseQuantityCell(text: string): QuantityCell | null {
   ] = match;
   const unit = unitText ? findCsvUnit(unitText) : undefined;
   const minorUnit = unit && CSV_UNITS[unit].minorUnit;
-  if ((unitText && !unit) || (minorText && !minorUnit)) return null;
-  if (minorUnitText && findCsvUnit(minorUnitText) !== minorUnit) return null;
+  if ((unitText && !unit) || (minorText && unit && !minorUnit)) return null;
+  if (minorUnitText && (!minorUnit || findCsvUnit(minorUnitText) !== minorUnit)) return null;
   return {
     text,
     value: Number(`${integerText}.${fractionText}${exponentText}`),

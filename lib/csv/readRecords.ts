@@ -30,7 +30,7 @@ export async function readRecords(
   onProgress: ProgressListener,
 ): Promise<{ records: CsvRecord[]; skippedRows: SkippedRow[] }> {
   const timeColumn = findColumn(table, 'time');
-  const findRowProblem = createRowFilter(table, columns.weight.metricColumn);
+  const findRowProblem = createRowFilter(table, columns.weight);
   const readWeightText = createMeasurementTextReader(table, 'weight', columns.weight);
   const readHeightText =
     columns.height && createMeasurementTextReader(table, 'height', columns.height);

@@ -1,10 +1,11 @@
-import { findColumn } from './chooseColumns';
-import { OTHER_METRIC_PATTERN } from './columnNames';
+import { findColumn, type MeasurementColumns } from './chooseColumns';
+import { OTHER_METRIC_PATTERN, PERSON_PATTERN } from './columnNames';
 import { getCell, type Column, type Table } from './findTable';
 import { hasRole, parseLabel } from './labels';
 import type { QuestionLog } from './questions';
 import type { CsvRow, RowProblem } from './types';
 
+const SPLIT_DECIMAL_PATTERN = /^\d+,\d{1,2}$/;
 const TRUE_PATTERN = /^(true|yes|1)$/i;
 /** The source in a metric name such as "Weight (Google Fit)". */
 const PARENTHESIZED_SUFFIX_PATTERN = /\(.*/;
@@ -15,12 +16,10 @@ function listDistinctValues({ rows }: Table, column: Column): string[] {
 
 /** An "id" column names people only if its values repeat; otherwise it numbers the rows. */
 function holdsSeveralPeople(table: Table, column: Column): boolean {
-  if (!hasRole(column, 'person') && !hasRole(column, 'id')) return false;
+  const isPersonColumn = PERSON_PATTERN.test(column.name);
+  if (!isPersonColumn && !hasRole(column, 'id')) return false;
   const values = listDistinctValues(table, column);
-  return (
-    values.filter(Boolean).length > 1 &&
-    (hasRole(column, 'person') || values.length < table.rows.length)
-  );
+  return values.filter(Boolean).length > 1 && (isPersonColumn || values.length < table.rows.length);
 }
 
 /** Returns the rows of one person, and asks which if the file holds several. */
@@ -42,10 +41,19 @@ function isWeightMetric(metricText: string): boolean {
   );
 }
 
+/** An unquoted decimal comma splits one value in two and shifts the following columns. */
+function hasShiftedCells({ cells }: CsvRow, { columns }: Table, { index }: Column): boolean {
+  if (cells.length <= columns.length) return false;
+  return (
+    cells.slice(columns.length).some(Boolean) ||
+    SPLIT_DECIMAL_PATTERN.test(cells.slice(index, index + 2).join())
+  );
+}
+
 /** Returns a function that gives the reason why a row is not a body weight reading, or null. */
 export function createRowFilter(
   table: Table,
-  metricColumn: Column | undefined,
+  { column: weightColumn, metricColumn }: MeasurementColumns,
 ): (row: CsvRow) => RowProblem | null {
   const deletedColumn = findColumn(table, 'deleted');
   const weightMetrics =
@@ -56,7 +64,6 @@ export function createRowFilter(
       return { reason: 'otherMetric', text: metricText };
     if (deletedColumn && TRUE_PATTERN.test(getCell(row, deletedColumn)))
       return { reason: 'markedDeleted' };
-    // An unquoted decimal comma splits one value in two and shifts the following columns.
-    return row.cells.slice(table.columns.length).some(Boolean) ? { reason: 'extraCells' } : null;
+    return hasShiftedCells(row, table, weightColumn) ? { reason: 'extraCells' } : null;
   };
 }

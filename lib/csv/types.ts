@@ -18,7 +18,7 @@ export interface CsvRow {
 
 export type CsvProfile = Omit<ProfileDetails, 'isDeviceOwner'>;
 
-export interface EntryRow {
+export interface ParsedRow {
   lineNumber: number;
   measuredAt: CalendarDate;
   /** Orders the readings of one day; 0 if the file gives no time. */
@@ -61,7 +61,7 @@ export interface ParseOptions extends Answers {
 export interface ParsedCsv {
   status: 'parsed';
   /** Oldest first. */
-  rows: EntryRow[];
+  rows: ParsedRow[];
   skippedRows: SkippedRow[];
   /** The profiles that the file describes; empty if it has no profile columns. */
   profiles: CsvProfile[];

@@ -5,7 +5,7 @@ import type { MeasurementConverter } from './convertMeasurements';
 import { resolveDateCell } from './dateOrder';
 import type { ProfileReader } from './profileColumns';
 import type { CsvRecord } from './readRecords';
-import type { EntryRow, RowProblem } from './types';
+import type { ParsedRow, RowProblem } from './types';
 
 /** What was decided for the file as a whole. */
 export interface RecordContext {
@@ -20,7 +20,7 @@ export interface RecordContext {
 export function validateRecord(
   { row, dateText, dateCell, weightText, heightText }: CsvRecord,
   { currentDate, dateOrder, convertWeight, convertHeight, profileReader }: RecordContext,
-): EntryRow | RowProblem | null {
+): ParsedRow | RowProblem | null {
   const profile = profileReader?.readProfile(row);
   if (profile === null) return { reason: 'invalidProfile' };
   if (profile && !dateText && !weightText) return null;

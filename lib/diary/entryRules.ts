@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { isCalendarDate, type CalendarDate } from '@/lib/dates/calendarDate';
+import { isCalendarDate, type CalendarDate, type CalendarMonth } from '@/lib/dates/calendarDate';
 import { isInRange, type Range } from '@/lib/math/range';
 import { roundHalfUp } from '@/lib/math/rounding';
 import { HEIGHT_LIMITS_CM, WEIGHT_LIMITS_KG } from '@/lib/units/limits';
@@ -18,12 +18,14 @@ export type EntryError =
   | 'outsideAgeRange'
   | 'weightOutOfRange'
   | 'heightOutOfRange'
+  | 'unreadableData'
   | 'dayLimitReached';
 
 export interface EntryDestination {
   profile: AgeDetails;
   /** The profile's existing entries, oldest first. */
   entries: readonly Entry[];
+  unreadableMonths?: readonly CalendarMonth[];
   currentDate: CalendarDate;
 }
 
@@ -78,7 +80,7 @@ function findValueError({ weightKg, heightCm }: Measurement): EntryError | null 
  */
 export function partitionMeasurements<Item extends Measurement>(
   measurements: readonly Item[],
-  { profile, entries, currentDate }: EntryDestination,
+  { profile, entries, unreadableMonths = [], currentDate }: EntryDestination,
 ): MeasurementPartition<Item> {
   const dateRange = getEntryDateRange(profile, currentDate);
   const partition: MeasurementPartition<Item> = { accepted: [], duplicates: [], rejected: [] };
@@ -91,6 +93,8 @@ export function partitionMeasurements<Item extends Measurement>(
     const error = findDateError(measuredAt, dateRange, currentDate) ?? findValueError(measurement);
     if (error) {
       partition.rejected.push({ measurement, error });
+    } else if (unreadableMonths.some((month) => measuredAt.startsWith(month))) {
+      partition.rejected.push({ measurement, error: 'unreadableData' });
     } else if (dayMeasurements.some((other) => isDuplicate(other, measurement))) {
       partition.duplicates.push(measurement);
     } else if (dayMeasurements.length >= MAX_ENTRIES_PER_DAY) {

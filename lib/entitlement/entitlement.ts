@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { addCalendarDays, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { Timestamp } from '@/lib/diary/types';
 
-export const ENTITLEMENT_CACHE_MAX_AGE_DAYS = 7;
+const ENTITLEMENT_CACHE_MAX_AGE_DAYS = 7;
 const MAX_CLOCK_SKEW_DAYS = 1;
 export const FREE_HISTORY_DAYS = 30;
 

@@ -19,6 +19,13 @@ it.each([
     { status: 'inProgress', remainingDisplayValue: 5, completedFraction: 0.5 },
   ],
   ['a loss beyond its target', 90, 80, [79], { status: 'reached', remainingDisplayValue: 0 }],
+  [
+    'a new goal that only the lagging trend has passed',
+    82,
+    80.9,
+    [80, 80, 80, 80, 80, 82],
+    { status: 'inProgress' },
+  ],
   ['a gain at its target', 70, 80, [80], { status: 'reached' }],
   ['one noisy entry at the target', 90, 80, [82, 82, 82, 82, 82, 80], { status: 'inProgress' }],
   [

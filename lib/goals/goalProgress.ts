@@ -6,8 +6,8 @@ import { getDisplayDifference, type WeightUnit } from '@/lib/units/units';
 
 import { getGoalDirection } from './goalRules';
 
-/** An entry at the target counts only if the trend is this close, so that one noisy entry does not. */
-const REACHED_TREND_TOLERANCE_KG = 0.5;
+/** A goal is reached when the latest entry or the trend is at the target and the other is this close. */
+const REACHED_TOLERANCE_KG = 0.5;
 const MAINTENANCE_TOLERANCE_KG = 1;
 
 export interface GoalProgress {
@@ -49,8 +49,11 @@ export function calculateGoalProgress(
 
   const remainingDisplayValue = Math.max(direction * displayDifference, 0);
   const trendRemainingKg = direction * (targetWeightKg - trendWeightKg);
+  const latestRemainingKg =
+    remainingDisplayValue === 0 ? 0 : Math.abs(targetWeightKg - latestWeightKg);
   const isReached =
-    trendRemainingKg <= (remainingDisplayValue === 0 ? REACHED_TREND_TOLERANCE_KG : 0);
+    Math.min(latestRemainingKg, trendRemainingKg) <= 0 &&
+    Math.max(latestRemainingKg, trendRemainingKg) <= REACHED_TOLERANCE_KG;
   const coveredFraction = (latestWeightKg - startWeightKg) / (targetWeightKg - startWeightKg);
   return {
     ...sharedFields,

@@ -7,6 +7,7 @@ import { createReadings } from './readings';
 const WINDOW_DAYS = 42;
 /** With sparse entries the window extends to this many measured days, but not across a long gap. */
 const PREFERRED_DAY_COUNT = 9;
+const MAX_WINDOW_DAYS = 120;
 export const MAX_GAP_DAYS = 45;
 const MIN_DAY_COUNT = 3;
 const MIN_SPAN_DAYS = 7;
@@ -43,8 +44,8 @@ function getRecentDays(entries: readonly WeightEntry[]): DailyWeight[] {
   for (const [epochDay, weightKg] of dailyMeans.reverse()) {
     const ageDays = (days[0]?.epochDay ?? epochDay) - epochDay;
     const gapDays = (days.at(-1)?.epochDay ?? epochDay) - epochDay;
-    if (gapDays > MAX_GAP_DAYS || (ageDays > WINDOW_DAYS && days.length >= PREFERRED_DAY_COUNT))
-      break;
+    const windowDays = days.length < PREFERRED_DAY_COUNT ? MAX_WINDOW_DAYS : WINDOW_DAYS;
+    if (gapDays > MAX_GAP_DAYS || ageDays > windowDays) break;
     days.push({ epochDay, weightKg });
   }
   return days;

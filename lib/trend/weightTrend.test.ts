@@ -93,3 +93,24 @@ it('gives no rate across a long gap', () => {
     calculateWeeklyRate([...createSeries([92, 92, 92], 7, '2026-10-10'), ...createSeries([80])]),
   ).toBeNull();
 });
+
+it.each([
+  [1, 84.5],
+  [7, 86],
+  [30, 91],
+  [90, 106],
+])('ignores a spike among entries %i days apart at %f kg', (intervalDays, spikeKg) => {
+  expect(getMaxDeviationKg(createSeries([80, 80, 80, spikeKg, 80, 80], intervalDays), 80)).toBe(0);
+});
+
+it('keeps the first entry of a fast loss from a high weight', () => {
+  const [firstPoint] = calculateWeightTrend(createSeries([150, 138, 131, 125, 120], 30));
+
+  expect(firstPoint.trendWeightKg).toBeGreaterThan(149);
+});
+
+it('bases the rate of a sparse diary on the last four months', () => {
+  expect(calculateWeeklyRate(createSeries([90, 88, 86, 84, 82, 80, 78, 80, 82], 30)).rateKg).toBe(
+    0,
+  );
+});

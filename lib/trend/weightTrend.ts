@@ -27,12 +27,22 @@ interface FilterStep {
   isRestart: boolean;
 }
 
+/** Returns true for an implausibly large change that the next reading confirms. */
+function isLevelShift(previous: Reading, reading: Reading, next: Reading | undefined): boolean {
+  return (
+    !reading.isOutlier &&
+    !isPlausibleChange(previous, reading) &&
+    next !== undefined &&
+    isPlausibleChange(reading, next)
+  );
+}
+
 function filterForward(readings: Reading[]): FilterStep[] {
   const firstInlier = readings.find((reading) => !reading.isOutlier);
   const steps: FilterStep[] = [];
   let lastInlier: Reading | undefined;
 
-  for (const reading of readings) {
+  for (const [index, reading] of readings.entries()) {
     const previousStep = steps.at(-1);
     if (!previousStep || !lastInlier) {
       steps.push({
@@ -40,7 +50,7 @@ function filterForward(readings: Reading[]): FilterStep[] {
         state: createInitialState((firstInlier ?? reading).weightKg),
         isRestart: true,
       });
-    } else if (!reading.isOutlier && !isPlausibleChange(lastInlier, reading)) {
+    } else if (isLevelShift(lastInlier, reading, readings[index + 1])) {
       steps.push({ reading, state: createInitialState(reading.weightKg), isRestart: true });
     } else {
       const prediction = predictState(

@@ -89,3 +89,9 @@ it('carries a step of 0.1 lb into the next stone', () => {
 it('does not step across a limit', () => {
   expect(stepMeasurementInput(createTypedInput('kg', '', '2'), -1, '.').baseText).toBe('2');
 });
+
+it('keeps an invalid compound value invalid in a simple unit', () => {
+  const converted = convertMeasurementInput(createTypedInput('st', '11', '14'), 'kg', '.');
+
+  expect(parseMeasurementInput(converted)).toEqual({ status: 'notANumber' });
+});

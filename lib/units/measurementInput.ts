@@ -82,8 +82,10 @@ export function convertMeasurementInput(
 ): MeasurementInput {
   if (input.unit === unit) return input;
   const result = parseMeasurementInput(input);
-  if (result.status !== 'valid') return { ...input, unit };
-  return createMeasurementInput(result.metricValue, unit, decimalSeparator);
+  if (result.status === 'valid')
+    return createMeasurementInput(result.metricValue, unit, decimalSeparator);
+  // Both parts stay visible, so that an invalid "11 st 14 lb" does not become a valid 14 kg.
+  return { ...input, unit, majorText: '', baseText: `${input.majorText} ${input.baseText}`.trim() };
 }
 
 /** Moves the displayed value by 0.1. Returns `input` if it is invalid or the step would cross a limit. */

@@ -24,9 +24,9 @@ export interface UnitPreferences {
   heightUnit: HeightUnit;
 }
 
-export const KG_PER_POUND = 0.45359237;
+const KG_PER_POUND = 0.45359237;
 export const POUNDS_PER_STONE = 14;
-export const CM_PER_INCH = 2.54;
+const CM_PER_INCH = 2.54;
 export const INCHES_PER_FOOT = 12;
 
 /**

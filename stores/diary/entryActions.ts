@@ -62,12 +62,11 @@ export function createEntryActions(dependencies: DiaryDependencies): EntryAction
   const { store, getCurrentTime, createId } = dependencies;
 
   function partitionDrafts(
-    { profile, entries }: Diary,
+    diary: Diary,
     drafts: readonly EntryDraft[],
   ): MeasurementPartition<EntryDraft> {
     return partitionMeasurements(drafts, {
-      profile,
-      entries,
+      ...diary,
       currentDate: getCalendarDate(getCurrentTime()),
     });
   }

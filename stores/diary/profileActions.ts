@@ -125,7 +125,7 @@ export function createProfileActions(dependencies: DiaryDependencies): ProfileAc
           entries: [],
           goal: null,
           staleMonths: [],
-          hasUnreadableEntries: false,
+          unreadableMonths: [],
         };
         store.setState(({ diaries }) => ({ diaries: [...diaries, diary] }));
         return { status: 'saved', profile };
@@ -140,7 +140,8 @@ export function createProfileActions(dependencies: DiaryDependencies): ProfileAc
         const changesAgeRange =
           details.kind !== diary.profile.kind || details.birthDate !== diary.profile.birthDate;
         // Unreadable entries cannot be checked against the new age range.
-        if (changesAgeRange && diary.hasUnreadableEntries) return { status: 'unreadableData' };
+        if (changesAgeRange && diary.unreadableMonths.length > 0)
+          return { status: 'unreadableData' };
         const removed = findEntriesOutsideAgeRange(diary.entries, details);
         if (removed.length > 0 && !options?.deletesEntries)
           return { status: 'entriesOutsideAgeRange' };

@@ -101,6 +101,19 @@ describe('writing', () => {
     expect(healthStore.samples).toHaveLength(1);
   });
 
+  it('does not write an entry that is undone during the query', async () => {
+    const { diaryStore, healthStore, profileId, saveAndWriteEntry } =
+      await setUpLinkedOwner(createFakeHealthStore());
+    jest.spyOn(healthStore, 'readWeights').mockImplementationOnce(async () => {
+      await diaryStore.deleteEntries(profileId, [diaryStore.getState().diaries[0].entries[0].id]);
+      return { status: 'read', samples: [] };
+    });
+
+    await saveAndWriteEntry();
+
+    expect(healthStore.samples).toEqual([]);
+  });
+
   it('adds no duplicate when the query after a successful write failed', async () => {
     const { healthSyncStore, healthStore, saveAndWriteEntry } =
       await setUpLinkedOwner(createFakeHealthStore());

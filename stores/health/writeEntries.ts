@@ -31,10 +31,10 @@ async function findOwnSample(
 async function writeEntry(dependencies: HealthDependencies, entry: Entry): Promise<void> {
   let lookup = await findOwnSample(dependencies, entry);
   if (lookup.status === 'absent') {
-    await getLinkedAccess(dependencies, entry.profileId)?.healthStore.writeWeight(
-      entry.weightKg,
-      entry.measuredAt,
-    );
+    // The entry can have been undone or edited during the query.
+    const access = getLinkedAccess(dependencies, entry.profileId);
+    if (!access?.ownerDiary.entries.includes(entry)) return;
+    await access.healthStore.writeWeight(entry.weightKg, entry.measuredAt);
     lookup = await findOwnSample(dependencies, entry);
   }
   if (lookup.status !== 'found') return;

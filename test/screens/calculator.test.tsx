@@ -1,7 +1,13 @@
 import { screen } from 'expo-router/testing-library';
 
 import { advanceTime, renderApp, restartApp, resumeApp } from '@/test/support/renderApp';
-import { ADULT, CHILD, createMeasurement, GERMAN_LOCALE } from '@/test/support/testData';
+import {
+  ADULT,
+  CHILD,
+  createMeasurement,
+  FORMER_CHILD,
+  GERMAN_LOCALE,
+} from '@/test/support/testData';
 import { readStoredEntries } from '@/test/support/testServices';
 import {
   emitEvent,
@@ -175,4 +181,24 @@ it('opens the seven sources from the disclaimer', async () => {
   await pressLink(/not a diagnosis/);
 
   expect(screen.getAllByRole('link')).toHaveLength(7);
+});
+
+it('saves a back-dated entry once on a slow double tap', async () => {
+  const services = await renderApp({ diaries: [ADULT_DIARY] });
+  await pickDate(services, /^Date/, '2027-01-05');
+
+  await pressButton('Save entry');
+  await pressButton('Save entry');
+
+  expect(await readStoredEntries(services)).toHaveLength(2);
+});
+
+it('refuses an entry for today from a child who has turned 20', async () => {
+  await renderApp({ diaries: [{ details: FORMER_CHILD }] });
+  await fillField('Weight in kilograms', '70');
+  await fillField('Height in centimeters', '177');
+
+  await pressButton('Save entry');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/outside this profile’s ages/);
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime, launchApp, renderApp } from '@/test/support/renderApp';
 import { injectStorageFault } from '@/dev/storageFaults';
+import { advanceTime, launchApp, renderApp } from '@/test/support/renderApp';
 import { ADULT, CHILD, createMeasurement, METRIC_LOCALE } from '@/test/support/testData';
 import {
   createTestServices,

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
-import { Platform } from 'react-native';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { advanceTime } from './renderApp';
 
