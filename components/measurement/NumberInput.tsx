@@ -60,39 +60,41 @@ export function NumberInput({
       className={className}
       onPress={() => inputRef.current?.focus()}
     >
-      {/* The first tap goes through `focus()`, because a direct tap would place the caret instead of selecting. */}
-      <View pointerEvents={isFocused ? 'auto' : 'none'}>
+      <View>
         <View aria-hidden className="flex-row items-baseline gap-1 pr-1">
           <AppText variant={variant} isTabular className="opacity-0">
             {text || PLACEHOLDER}
           </AppText>
           <AppText color="muted">{unitSymbol}</AppText>
         </View>
-        <TextInput
-          ref={inputRef}
-          aria-label={`${label} in ${UNIT_NAMES[unitSymbol]}`}
-          value={text}
-          placeholder={PLACEHOLDER}
-          placeholderTextColor={palette.outline}
-          selectionColor={palette.accent}
-          inputMode={isInteger ? 'numeric' : 'decimal'}
-          returnKeyType="done"
-          maxLength={MAX_TEXT_LENGTH}
-          maxFontSizeMultiplier={getMaxFontScale(variant)}
-          selectTextOnFocus={!SELECTS_TEXT_MANUALLY}
-          onChangeText={onChangeText}
-          onFocus={handleFocus}
-          onBlur={() => changeFocus(false)}
-          className="absolute h-full w-full p-0"
-          style={{
-            fontFamily,
-            fontSize,
-            letterSpacing,
-            color: palette.primary,
-            includeFontPadding: false,
-            ...TABULAR_FIGURES,
-          }}
-        />
+        {/* The first tap goes through `focus()`, because a direct tap would place the caret instead of selecting. */}
+        <View className="absolute inset-0" pointerEvents={isFocused ? 'auto' : 'none'}>
+          <TextInput
+            ref={inputRef}
+            aria-label={`${label} in ${UNIT_NAMES[unitSymbol]}`}
+            value={text}
+            placeholder={PLACEHOLDER}
+            placeholderTextColor={palette.outline}
+            selectionColor={palette.accent}
+            inputMode={isInteger ? 'numeric' : 'decimal'}
+            returnKeyType="done"
+            maxLength={MAX_TEXT_LENGTH}
+            maxFontSizeMultiplier={getMaxFontScale(variant)}
+            selectTextOnFocus={!SELECTS_TEXT_MANUALLY}
+            onChangeText={onChangeText}
+            onFocus={handleFocus}
+            onBlur={() => changeFocus(false)}
+            className="flex-1 p-0"
+            style={{
+              fontFamily,
+              fontSize,
+              letterSpacing,
+              color: palette.primary,
+              includeFontPadding: false,
+              ...TABULAR_FIGURES,
+            }}
+          />
+        </View>
       </View>
     </Pressable>
   );

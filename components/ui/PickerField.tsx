@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/context/ThemeProvider';
@@ -8,9 +8,6 @@ import { FONT_FAMILIES } from '@/lib/theme/fonts';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Icon, type IconName } from './Icon';
-
-/** The native control covers the summary invisibly. TalkBack skips a view whose opacity is 0. */
-const OVERLAY_OPACITY = 0.004;
 
 export interface PickerOption<Value> {
   value: Value;
@@ -35,6 +32,7 @@ export function PickerField<Value extends string>({
   onChange,
 }: PickerFieldProps<Value>): ReactNode {
   const palette = usePalette();
+  const pickerRef = useRef<Picker<Value>>(null);
   const [draftValue, setDraftValue] = useState<Value | null>(null);
   const selectedOption = options.find((option) => option.value === value);
   const accessibilityLabel = [label, selectedOption?.label].join(', ');
@@ -42,51 +40,43 @@ export function PickerField<Value extends string>({
     <Picker.Item key={option.value} value={option.value} label={option.label} />
   ));
 
-  const summary = (
-    <View
-      aria-hidden
-      className="min-h-12 flex-row items-center gap-3 rounded-2xl bg-surfaceVariant px-3.5 py-2.5"
-    >
-      <Icon name={icon} color="accentText" />
-      <View className="flex-1">
-        <AppText variant="label">{selectedOption?.label}</AppText>
-        {selectedOption?.description && (
-          <AppText variant="small" color="muted">
-            {selectedOption.description}
-          </AppText>
-        )}
-      </View>
-      <Icon name="chevron-down" size={18} />
-    </View>
-  );
+  function openPicker(): void {
+    if (Platform.OS === 'ios') setDraftValue(value);
+    else pickerRef.current?.focus();
+  }
 
-  if (Platform.OS !== 'ios') {
-    return (
-      <View>
-        {summary}
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-label={accessibilityLabel}
+        className="min-h-12 flex-row items-center gap-3 rounded-2xl bg-surfaceVariant px-3.5 py-2.5 active:opacity-60"
+        onPress={openPicker}
+      >
+        <Icon name={icon} color="accentText" />
+        <View className="flex-1">
+          <AppText variant="label">{selectedOption?.label}</AppText>
+          {selectedOption?.description && (
+            <AppText variant="small" color="muted">
+              {selectedOption.description}
+            </AppText>
+          )}
+        </View>
+        <Icon name="chevron-down" size={18} />
+      </Pressable>
+      {/* The invisible control takes touches. TalkBack skips it and uses the button instead. */}
+      {Platform.OS !== 'ios' && (
         <Picker
+          ref={pickerRef}
           accessibilityLabel={accessibilityLabel}
           prompt={label}
           selectedValue={value}
           onValueChange={(selectedValue) => onChange(selectedValue)}
-          style={[StyleSheet.absoluteFill, { opacity: OVERLAY_OPACITY }]}
+          style={[StyleSheet.absoluteFill, { opacity: 0 }]}
         >
           {items}
         </Picker>
-      </View>
-    );
-  }
-
-  return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={accessibilityLabel}
-        className="active:opacity-60"
-        onPress={() => setDraftValue(value)}
-      >
-        {summary}
-      </Pressable>
+      )}
       {draftValue !== null && (
         <BottomSheet
           title={label}
@@ -103,6 +93,6 @@ export function PickerField<Value extends string>({
           </Picker>
         </BottomSheet>
       )}
-    </>
+    </View>
   );
 }

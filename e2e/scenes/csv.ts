@@ -57,8 +57,10 @@ export const CSV_SCENES: Scene[] = [
     name: 'csv-progress',
     url: IMPORT_URL,
     async prepare(page) {
-      await suspendTimers(page, 0);
+      const resumeTimers = await suspendTimers(page, 0);
       await pickCsvFile(page, `date,kg\n${'2026-03-02,70\n'.repeat(3000)}`);
+      await page.locator('[role=progressbar]:not([aria-valuenow="0"])').waitFor();
+      await resumeTimers();
     },
     expectedText: 'Reading the file',
   },

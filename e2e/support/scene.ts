@@ -34,11 +34,16 @@ export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') 
   });
 }
 
-/** Keeps the timers of `delayMs` from firing, which holds the app in a transient state. */
-export function suspendTimers(page: Page, delayMs: number) {
-  return page.evaluate((suspendedDelayMs) => {
+/**
+ * Discards new timers of `delayMs`, which holds the app in a transient state.
+ * Returns the function that lets later timers run again.
+ */
+export async function suspendTimers(page: Page, delayMs: number) {
+  const originalSetTimeout = await page.evaluateHandle((suspendedDelayMs) => {
     const startTimer = window.setTimeout;
     window.setTimeout = (callback, requestedDelayMs) =>
       requestedDelayMs === suspendedDelayMs ? 0 : startTimer(callback, requestedDelayMs);
+    return startTimer;
   }, delayMs);
+  return () => originalSetTimeout.evaluate((startTimer) => void (window.setTimeout = startTimer));
 }
