@@ -10,18 +10,19 @@ import { Icon, type IconName } from './Icon';
 import { usePendingAction, type Action } from './usePendingAction';
 
 const VARIANTS = {
-  primary: { containerClass: 'min-h-[54px]', color: 'onAccent' },
-  secondary: { containerClass: 'min-h-12 bg-accentTint', color: 'accentText' },
-  surface: { containerClass: 'min-h-12 border border-border bg-surface', color: 'accentText' },
-  neutral: { containerClass: 'min-h-12 bg-surfaceVariant', color: 'primary' },
-  danger: { containerClass: 'min-h-12 bg-dangerTint', color: 'dangerText' },
+  primary: { containerClass: 'bg-accent', color: 'onAccent' },
+  secondary: { containerClass: 'bg-accentTint', color: 'accentText' },
+  surface: { containerClass: 'border border-border bg-surface', color: 'accentText' },
+  neutral: { containerClass: 'bg-surfaceVariant', color: 'primary' },
+  danger: { containerClass: 'bg-dangerTint', color: 'dangerText' },
+  disabled: { containerClass: 'border border-border bg-surfaceVariant', color: 'muted' },
 } satisfies Record<string, { containerClass: string; color: ColorToken }>;
 
 interface ButtonProps {
   label: string;
   /** While a returned promise is pending, the button shows a spinner and ignores presses. */
   onPress: Action;
-  variant?: keyof typeof VARIANTS;
+  variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
   icon?: IconName;
   trailingIcon?: IconName;
   isDisabled?: boolean;
@@ -37,8 +38,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const palette = usePalette();
   const { isPending, runAction } = usePendingAction();
-  const { containerClass, color } = VARIANTS[variant];
-  const opacityClass = isDisabled && !isPending ? 'opacity-50' : 'opacity-100';
+  // A disabled label says what is missing, so it keeps its contrast instead of fading.
+  const appearance = isDisabled && !isPending ? 'disabled' : variant;
+  const { containerClass, color } = VARIANTS[appearance];
+  const heightClass = variant === 'primary' ? 'min-h-[54px]' : 'min-h-12';
   return (
     <Pressable
       role="button"
@@ -46,9 +49,9 @@ export function Button({
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={() => void runAction(onPress)}
-      className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-full px-5 py-2 active:opacity-70 ${containerClass} ${opacityClass}`}
+      className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-full px-5 py-2 active:opacity-70 ${containerClass} ${heightClass}`}
     >
-      {variant === 'primary' && (
+      {appearance === 'primary' && (
         <LinearGradient
           colors={[palette.accent, palette.accentStrong]}
           style={StyleSheet.absoluteFill}

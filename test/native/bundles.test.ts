@@ -4,6 +4,9 @@ import path from 'node:path';
 
 import { EXPO_COMMAND_TIMEOUT_MS, runExpoCommand } from '@/test/support/runExpoCommand';
 
+/** The Hermes compiler has no build for Linux on Arm, where the size limit applies to the minified JavaScript. */
+const BYTECODE_ARGUMENTS =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 const MAX_BYTECODE_BYTES = 4_500_000;
 
 let outputDirectory;
@@ -18,7 +21,13 @@ function getPlatformFiles(platform) {
 
 beforeAll(() => {
   outputDirectory = mkdtempSync(path.join(tmpdir(), 'stonecrop-export-'));
-  runExpoCommand(['export', '--source-maps', '--output-dir', outputDirectory]);
+  runExpoCommand([
+    'export',
+    ...BYTECODE_ARGUMENTS,
+    '--source-maps',
+    '--output-dir',
+    outputDirectory,
+  ]);
 }, EXPO_COMMAND_TIMEOUT_MS);
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
