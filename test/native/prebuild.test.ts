@@ -49,6 +49,7 @@ it.each([
   ],
   ['the diary as part of the Android backup', ANDROID_MANIFEST, /android:allowBackup="true"/],
   ['the billing permission', ANDROID_MANIFEST, /com.android.vending.BILLING/],
+  ['a source map for iOS releases', 'ios/Stonecrop.xcodeproj/project.pbxproj', /SOURCEMAP_FILE = /],
   ['the storage cap', 'android/gradle.properties', /^AsyncStorage_db_size_in_MB=64$/m],
   [
     'the Maven repository of notifee',
