@@ -12,7 +12,7 @@ export default function ImportScreen(): ReactNode {
   // Releases the file's text when the screen closes.
   useEffect(() => () => csvImportStore.setFile(null), [csvImportStore]);
 
-  if (!file)
+  if (!file) {
     return (
       <PickFileScreen
         icon="document-outline"
@@ -20,5 +20,6 @@ export default function ImportScreen(): ReactNode {
         description="Choose a CSV file to review before importing."
       />
     );
+  }
   return <ImportFlow key={file.id} file={file} />;
 }

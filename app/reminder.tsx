@@ -20,8 +20,9 @@ export default function ReminderScreen(): ReactNode {
   async function updateReminder(changes: ReminderChanges): Promise<void> {
     const result = await reminderStore.updateReminder(changes);
     if (result.status !== 'permissionDenied') showFailure(result);
-    if (result.status === 'saved' && changes.enabled)
+    if (result.status === 'saved' && changes.enabled) {
       analytics.track('feature_used', { feature: 'reminder' });
+    }
   }
 
   return (

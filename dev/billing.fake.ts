@@ -56,8 +56,9 @@ export function createFakeBilling(
     openManage: () => answerRequest(() => ({ status: 'opened' })),
     purchase: (productId) =>
       answerRequest(() => {
-        if (behavior === 'cancelled' || behavior === 'pending' || behavior === 'refused')
+        if (behavior === 'cancelled' || behavior === 'pending' || behavior === 'refused') {
           return { status: behavior };
+        }
         entitlement = createSubscription(productId);
         return { status: 'purchased', entitlement };
       }),

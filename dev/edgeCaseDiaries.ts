@@ -8,7 +8,7 @@ import {
 } from './sampleMeasurements';
 import type { DiarySeed } from './seedStorage';
 
-export const LONGEST_NAME = 'Wilhelmina Maximiliana Wolfeschlegelmann';
+const LONGEST_NAME = 'Wilhelmina Maximiliana Wolfeschlegelmann';
 
 /** Returns one profile per unusual state, each named after its state. */
 export function createEdgeCaseDiaries(currentDate: CalendarDate): DiarySeed[] {

@@ -24,13 +24,15 @@ export async function seedStorage(
 
   for (const { details, units, measurements = [], goal } of seeds) {
     const created = await diaryStore.createProfile(details, { allowsFormerChild: true });
-    if (created.status !== 'saved')
+    if (created.status !== 'saved') {
       throw new Error(`Seed "${details.name}" was refused with status ${created.status}`);
+    }
     const profileId = created.profile.id;
 
     const added = await diaryStore.addEntries(profileId, measurements, { source: 'manual' });
-    if (added.status !== 'saved' || added.rejectedCount > 0)
+    if (added.status !== 'saved' || added.rejectedCount > 0) {
       throw new Error(`Seed "${details.name}" has invalid measurements`);
+    }
     if (units) await diaryStore.setProfileUnits(profileId, units);
     if (goal) await diaryStore.saveGoal({ ...goal, profileId });
     if (details.name === selectedName) await diaryStore.selectProfile(profileId);

@@ -18,8 +18,9 @@ allprojects {
 const withMavenRepository = (config) =>
   withProjectBuildGradle(config, (gradleConfig) => {
     const { modResults } = gradleConfig;
-    if (!modResults.contents.includes(MAVEN_REPOSITORY_BLOCK))
+    if (!modResults.contents.includes(MAVEN_REPOSITORY_BLOCK)) {
       modResults.contents += MAVEN_REPOSITORY_BLOCK;
+    }
     return gradleConfig;
   });
 

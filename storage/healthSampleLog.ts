@@ -29,8 +29,9 @@ export function createHealthSampleLog(): HealthSampleLog {
     hydrate(snapshot) {
       idsByKey.clear();
       for (const key of snapshot.keys) {
-        if (parseProfileKey(key)?.recordName === 'healthSamples')
+        if (parseProfileKey(key)?.recordName === 'healthSamples') {
           idsByKey.set(key, new Set(snapshot.readValue(key, isStringList)));
+        }
       }
     },
     hasSample: (profileId, sample) =>

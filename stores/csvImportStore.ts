@@ -60,8 +60,9 @@ export function createCsvImportStore(diaryStore: DiaryStore): CsvImportStore {
     for (const { profile, measurements } of plan.profileImports) {
       const profileResult = await findOrCreateProfile(profile);
       if (profileResult.status !== 'saved') return profileResult;
-      if (plan.profileImports.length === 1)
+      if (plan.profileImports.length === 1) {
         await diaryStore.selectProfile(profileResult.profile.id);
+      }
 
       const entriesResult = await diaryStore.addEntries(profileResult.profile.id, measurements, {
         source: 'csv',

@@ -58,8 +58,9 @@ export function createEntitlementStore(
     },
     async purchaseProduct(productId) {
       const result = await billing.purchase(productId);
-      if (result.status === 'purchased')
+      if (result.status === 'purchased') {
         await applyAnswer(result.entitlement, ++lastSequenceNumber);
+      }
       return result;
     },
     async restorePurchases() {

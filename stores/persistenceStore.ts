@@ -40,8 +40,9 @@ export function createPersistenceStore(dependencies: PersistenceDependencies): P
 
   async function loadData(): Promise<void> {
     const result = await database.load((snapshot) => {
-      for (const persistentStore of [settings, entitlement, ...erasableStores])
+      for (const persistentStore of [settings, entitlement, ...erasableStores]) {
         persistentStore.hydrate(snapshot);
+      }
     });
     store.setState({ unreadableKeys: [], ...result });
   }

@@ -49,8 +49,9 @@ export function createReminderStore(
 
   /** Resolves to the id of the scheduled notification, or to null if `reminder` is disabled. */
   async function applySchedule(reminder: Reminder): Promise<string | null> {
-    if (reminder.enabled)
+    if (reminder.enabled) {
       return notifications.scheduleWeeklyReminder(getNextOccurrence(reminder, getCurrentTime()));
+    }
     await notifications.cancelReminder();
     return null;
   }
@@ -70,8 +71,9 @@ export function createReminderStore(
   async function synchronizeReminder(): Promise<void> {
     const { reminder, permission } = store.getState();
     // Android reports a permission that was never requested as denied, so it is not checked before then.
-    if (reminder.enabled || permission !== null)
+    if (reminder.enabled || permission !== null) {
       store.setState({ permission: await notifications.getPermission() });
+    }
     await applySchedule(reminder);
   }
 

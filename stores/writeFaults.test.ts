@@ -53,8 +53,9 @@ function injectFault(storage, faultKind, faultIndex) {
   let writeCount = 0;
   function countWrite() {
     const writeIndex = writeCount++;
-    if (faultKind === 'failure' ? writeIndex === faultIndex : writeIndex >= faultIndex)
+    if (faultKind === 'failure' ? writeIndex === faultIndex : writeIndex >= faultIndex) {
       throw new Error(`Write ${writeIndex} failed`);
+    }
   }
   storage.setItem = async (key, text) => {
     countWrite();

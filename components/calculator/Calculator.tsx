@@ -24,8 +24,9 @@ function describeLatestEntry(
   locale: DeviceLocale,
 ): string {
   const latestEntry = diary.entries.at(-1);
-  if (!latestEntry)
+  if (!latestEntry) {
     return diary.unreadableMonths.length > 0 ? 'Entries can’t be read' : 'No entries yet';
+  }
   const { measuredAt, weightKg } = latestEntry;
   const dayText =
     getRelativeDayName(measuredAt, currentDate)?.toLowerCase() ??

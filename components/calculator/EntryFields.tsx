@@ -32,8 +32,9 @@ export function EntryFields({ diary: { profile, entries }, form }: EntryFieldsPr
 
   function describeLastHeight(): string | undefined {
     const latestEntry = entries.at(-1);
-    if (!latestEntry || profile.kind === 'adult' || heightField.input.exactMetricValue !== null)
+    if (!latestEntry || profile.kind === 'adult' || heightField.input.exactMetricValue !== null) {
       return undefined;
+    }
     const heightText = formatMeasurement(latestEntry.heightCm, profile.heightUnit, locale);
     return `Last height: ${heightText} on ${formatShortDate(latestEntry.measuredAt, currentDate, locale)}`;
   }

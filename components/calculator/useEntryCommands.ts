@@ -53,9 +53,9 @@ export function useEntryCommands(): EntryCommands {
       diaryStore.updateEntry(entry.profileId, entry.id, measurement).then(completeSave),
     async deleteEntry(entry) {
       const result = await diaryStore.deleteEntries(entry.profileId, [entry.id]);
-      if (result.status === 'saved')
+      if (result.status === 'saved') {
         offerUndo('Entry deleted', () => diaryStore.restoreEntry(entry));
-      else showFailure(result);
+      } else showFailure(result);
       return result;
     },
   };

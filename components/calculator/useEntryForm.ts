@@ -54,7 +54,6 @@ export function useEntryForm({ profile, entries }: Diary, editedEntry?: Entry): 
   const { field: dateField } = useController({ control, name: 'measuredAt' });
   const { isDirty } = useFormState({ control });
   const [lastSave, setLastSave] = useState<{ measurement: Measurement; result: SaveEntryResult }>();
-
   const lastResetTimeRef = useRef(-Infinity);
 
   const dateRange = getEntryDateRange(profile, currentDate);
@@ -97,11 +96,9 @@ export function useEntryForm({ profile, entries }: Diary, editedEntry?: Entry): 
       Keyboard.dismiss();
       return handleSubmit(async () => {
         // A save resets the date, so the duplicate rule alone would not catch its second tap.
-        if (
-          !measurement ||
-          (!isDirty && Date.now() - lastResetTimeRef.current < DOUBLE_TAP_WINDOW_MS)
-        )
-          return;
+        const isSecondTap =
+          !isDirty && Date.now() - lastResetTimeRef.current < DOUBLE_TAP_WINDOW_MS;
+        if (!measurement || isSecondTap) return;
         const result = await saveMeasurement(measurement);
         setLastSave({ measurement, result });
         if (result.status !== 'saved' || editedEntry) return;

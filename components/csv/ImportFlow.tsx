@@ -70,8 +70,9 @@ export function ImportFlow({ file: { fileName, csvText } }: { file: CsvFile }): 
       </Screen>
     );
   }
-  if (result.status === 'rejected')
+  if (result.status === 'rejected') {
     return <PickFileScreen {...describeRejection(result, locale)} />;
+  }
   if (!hasProfile && result.status === 'parsed' && result.profiles.length === 0) {
     return (
       <ProfileForm>

@@ -18,8 +18,9 @@ export function Estimates(): ReactNode {
   const locale = useLocale();
   const currentDate = useCurrentDate();
   const latestEntry = entries.at(-1);
-  if (!latestEntry)
+  if (!latestEntry) {
     return <NoEntriesState description="Estimates use your latest weight and height." />;
+  }
 
   const basisText = [
     `From ${profile.name}’s entry on ${formatShortDate(latestEntry.measuredAt, currentDate, locale)}`,

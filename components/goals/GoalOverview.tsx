@@ -24,10 +24,11 @@ export function GoalOverview(): ReactNode {
   const latestEntry = entries.at(-1);
   const unit = profile.weightUnit;
 
-  if (!latestEntry)
+  if (!latestEntry) {
     return (
       <NoEntriesState description="A goal starts from your latest weight, so save one first." />
     );
+  }
   if (!goal) {
     return (
       <EmptyState

@@ -40,8 +40,9 @@ export function HealthConnect({ profile }: { profile: Profile }): ReactNode {
 
   async function connectOwner(): Promise<string | undefined> {
     const result = await healthSyncStore.connectOwner();
-    if (result.status !== 'denied' && result.status !== 'unavailable')
+    if (result.status !== 'denied' && result.status !== 'unavailable') {
       return getFailureMessage(result);
+    }
     setRefusal(result.status);
     return undefined;
   }

@@ -15,17 +15,19 @@ import { HealthLinkSettings } from './HealthLinkSettings';
 function OwnerProfileButton({ profile }: { profile: Profile }): ReactNode {
   const { diaryStore } = useStores();
   const owner = findOwnerDiary(useDiaries())?.profile;
-  if (owner)
+  if (owner) {
     return (
       <Button
         label={`Switch to ${owner.name}`}
         onPress={() => diaryStore.selectProfile(owner.id)}
       />
     );
-  if (profile.kind === 'adult')
+  }
+  if (profile.kind === 'adult') {
     return (
       <Button label="Edit this profile" onPress={() => router.navigate(`/profile/${profile.id}`)} />
     );
+  }
   return <Button label="Add your own profile" onPress={() => router.navigate('/profile/new')} />;
 }
 

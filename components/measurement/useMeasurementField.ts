@@ -48,7 +48,10 @@ export function useMeasurementField<Values extends FieldValues>({
   findValueError,
 }: MeasurementFieldOptions<Values>): MeasurementField {
   const locale = useLocale();
-  const [isFocused, setIsFocused] = useState(false);
+  // A unit change ends the focus, because it can unmount the focused input without a blur event.
+  const [focusedUnit, setFocusedUnit] = useState<Unit | null>(null);
+  if (focusedUnit !== null && focusedUnit !== unit) setFocusedUnit(null);
+  const isFocused = focusedUnit === unit;
 
   // The form keeps the input as it was typed, so toggling the unit back and forth changes nothing.
   function resolveInput(value: MeasurementFieldValue): MeasurementInput {
@@ -79,6 +82,6 @@ export function useMeasurementField<Values extends FieldValues>({
     errorMessage: showsError ? findError(result) : undefined,
     isFocused,
     setInput: field.onChange,
-    setIsFocused,
+    setIsFocused: (hasFocus) => setFocusedUnit(hasFocus ? unit : null),
   };
 }

@@ -22,11 +22,12 @@ export function ActiveSubscription(): ReactNode {
 
   async function openManagement(): Promise<void> {
     const { status } = await billing.openManage();
-    if (status === 'unreachable')
+    if (status === 'unreachable') {
       toastStore.showToast({
         message: 'The store didn’t open. Check your connection, then try again.',
         isError: true,
       });
+    }
   }
 
   return (

@@ -22,8 +22,9 @@ export function ReportPreview(): ReactNode {
   const showShareFailure = useShareFailureToast();
   const { profile, entries } = diary;
   const latestEntry = entries.at(-1);
-  if (!latestEntry)
+  if (!latestEntry) {
     return <NoEntriesState description="A report needs at least one saved entry." />;
+  }
 
   function shareReport(): Promise<void> {
     analytics.track('feature_used', { feature: 'report' });

@@ -32,8 +32,9 @@ export function ResultDetails({
       />
     );
   }
-  if (profile.kind === 'adult' && heightCm !== null)
+  if (profile.kind === 'adult' && heightCm !== null) {
     return <HealthyRangeTile heightCm={heightCm} units={profile} />;
+  }
   const instruction = isFormerChild(profile, measuredAt)
     ? 'Choose a date before age 20'
     : 'Enter weight and height';

@@ -16,8 +16,9 @@ export function WeeklyRateChip({ entries, unit }: WeeklyRateChipProps): ReactNod
   const locale = useLocale();
   const rate = calculateWeeklyRate(entries);
   if (!rate) return null;
-  if (getDisplayValue(Math.abs(rate.rateKg), unit) === 0)
+  if (getDisplayValue(Math.abs(rate.rateKg), unit) === 0) {
     return <Chip tone="neutral" icon="arrow-forward" label="Steady" />;
+  }
   const rateText = formatWeeklyRate(rate.rateKg, unit, locale);
   return rate.rateKg < 0 ? (
     <Chip tone="neutral" icon="trending-down" label={`−${rateText}`} />

@@ -79,3 +79,18 @@ test('scrolls to the oldest of ten years of entries', async ({ page }) => {
     });
   }).toPass({ intervals: [0] });
 });
+
+test('validates and saves again after a save', async ({ page }) => {
+  await openPreview(page, '/?diary=family');
+  await fillField(page, 'Weight in kilograms', '71');
+  await pressButton(page, 'Save entry');
+  await expect(page.getByText('Entry saved')).toBeVisible();
+
+  await fillField(page, 'Weight in kilograms', '');
+  await pressButton(page, 'Save entry');
+  await expect(page.getByText('Enter a weight.')).toBeVisible();
+
+  await fillField(page, 'Weight in kilograms', '72');
+  await pressButton(page, 'Save entry');
+  await expect(page.getByText('Last entry today · 72.0 kg')).toBeVisible();
+});

@@ -31,13 +31,14 @@ export interface Metric {
 
 export function createMetric(name: MetricName, profile: Profile, locale: DeviceLocale): Metric {
   const getBmi = ({ weightKg, heightCm }: Measurement): number => calculateBmi(weightKg, heightCm);
-  if (name === 'bmi')
+  if (name === 'bmi') {
     return {
       name,
       unit: null,
       getValue: getBmi,
       formatValue: (bmi) => [{ value: formatBmi(bmi, locale) }],
     };
+  }
   if (name === 'percentile') {
     const { sex, birthDate } = profile;
     return {

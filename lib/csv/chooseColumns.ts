@@ -11,7 +11,7 @@ import { isDateCell, parseDateOrSerialCell } from './dateCell';
 import { getCell, type Column, type Table } from './findTable';
 import { getLabelUnit, hasRole, isMeasurementLabel } from './labels';
 import { isQuantityCell, parseQuantityCell } from './quantityCell';
-import type { OptionName, QuestionLog } from './questions';
+import type { Answers, OptionName, QuestionLog } from './questions';
 import type { CsvRow } from './types';
 
 /** The rows, spread over the file, whose cells show what a column holds. */
@@ -110,12 +110,14 @@ function findCompoundColumns(
 export function addUntitledMinorColumn(
   table: Table,
   columns: MeasurementColumns,
-  { dimension, chosenUnit }: { dimension: Dimension; chosenUnit: string | undefined },
+  dimension: Dimension,
+  answers: Answers,
 ): MeasurementColumns {
-  const unit = getLabelUnit(columns.column, dimension) ?? chosenUnit;
+  const unit = getLabelUnit(columns.column, dimension) ?? answers[`${dimension}Unit`];
   const nextColumn = table.columns[columns.column.index + 1];
-  if (columns.minorColumn || (unit !== 'st' && unit !== 'ft') || nextColumn?.title !== '')
+  if (columns.minorColumn || (unit !== 'st' && unit !== 'ft') || nextColumn?.title !== '') {
     return columns;
+  }
   return holdsRemainders(table, nextColumn, unit)
     ? { ...columns, minorColumn: nextColumn }
     : columns;

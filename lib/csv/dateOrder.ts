@@ -42,8 +42,10 @@ export function resolveDateCell(
   const secondOfDay = cell.time?.secondOfDay ?? 0;
   if (!cell.time?.isUtc || secondOfDay === 0) return { date, secondOfDay };
   const instant = new Date(Date.parse(date) + secondOfDay * 1000);
+  const localDate = getCalendarDate(instant);
+  if (!isCalendarDate(localDate)) return null;
   return {
-    date: getCalendarDate(instant),
+    date: localDate,
     secondOfDay: getSecondOfDay(instant.getHours(), instant.getMinutes(), instant.getSeconds()),
   };
 }

@@ -36,13 +36,12 @@ export function compareLineNumbers(first: SkippedRow, second: SkippedRow): numbe
 /** Readings of one day without times follow the direction of the file, which can be newest first. */
 function sortOldestFirst(rows: ParsedRow[]): ParsedRow[] {
   const [firstRow, lastRow] = [rows[0], rows.at(-1)];
-  const lineDirection =
+  const isNewestFirst =
     firstRow &&
     lastRow &&
     firstRow.profile === lastRow.profile &&
-    firstRow.measuredAt > lastRow.measuredAt
-      ? -1
-      : 1;
+    firstRow.measuredAt > lastRow.measuredAt;
+  const lineDirection = isNewestFirst ? -1 : 1;
   return rows.sort(
     (first, second) =>
       ascending(first.measuredAt, second.measuredAt) ||
@@ -85,9 +84,9 @@ async function parseTable(
   const invalidRows: SkippedRow[] = [];
   const addRecord = (record: CsvRecord): void => {
     const result = validateRecord(record, context);
-    if (result && 'reason' in result)
+    if (result && 'reason' in result) {
       invalidRows.push({ lineNumber: record.row.lineNumber, ...result });
-    else if (result) rows.push(result);
+    } else if (result) rows.push(result);
   };
   await forEachBatch(
     records,
@@ -127,8 +126,9 @@ export async function parseEntriesCsv(
   if (table.rows.length === 0) return { status: 'rejected', reason: 'noRows' };
   const hasProfileColumns = findProfileColumns(table) !== null;
   // A full export can exceed the limit by its rows for profiles without entries.
-  if (table.rows.length > MAX_DATA_ROWS && !hasProfileColumns)
+  if (table.rows.length > MAX_DATA_ROWS && !hasProfileColumns) {
     return { status: 'rejected', reason: 'tooManyRows' };
+  }
 
   const log = createQuestionLog(options);
   const date = chooseDateColumn(table, log);
@@ -139,21 +139,11 @@ export async function parseEntriesCsv(
   if (log.requiredOptions.length > 0) return createAmbiguousResult(log);
   if (!date || !weight) return { status: 'rejected', reason: date ? 'noWeights' : 'noDates' };
 
+  const isHeightAfterWeight = height?.column.index === weight.column.index + 1;
   const columns: ColumnSelection = {
     date,
-    weight:
-      height?.column.index === weight.column.index + 1
-        ? weight
-        : addUntitledMinorColumn(table, weight, {
-            dimension: 'weight',
-            chosenUnit: options.weightUnit,
-          }),
-    height:
-      height &&
-      addUntitledMinorColumn(table, height, {
-        dimension: 'height',
-        chosenUnit: options.heightUnit,
-      }),
+    weight: isHeightAfterWeight ? weight : addUntitledMinorColumn(table, weight, 'weight', options),
+    height: height && addUntitledMinorColumn(table, height, 'height', options),
   };
   return parseTable({ ...table, rows }, columns, log, options);
 }

@@ -116,10 +116,11 @@ export function planImport(parsed: ParsedCsv, context: ImportContext): ImportPla
         context,
       ),
     );
-    if (movesRows)
+    if (movesRows) {
       profileImports.push(
         planProfileImport({ ...profile, kind: 'child' }, [...childhoodRows], context),
       );
+    }
   }
 
   const newMeasurements = profileImports.flatMap(({ measurements }) => measurements);

@@ -64,8 +64,9 @@ export function createProfileReader(
     if (
       findNameError(profile.name) ??
       findBirthDateError(profile, { currentDate, allowsFormerChild: true })
-    )
+    ) {
       return null;
+    }
 
     const knownProfile = profiles.find((other) => isSameProfile(other, profile));
     if (!knownProfile) profiles.push(profile);

@@ -41,10 +41,11 @@ export async function readRecords(
 
   function readDateCell(row: CsvRow, dateText: string): DateCell | null {
     const dateCell = parseDateOrSerialCell(dateText);
-    if (dateCell)
+    if (dateCell) {
       return timeColumn
         ? { ...dateCell, time: dateCell.time ?? parseTimeCell(getCell(row, timeColumn)) }
         : dateCell;
+    }
 
     const time = parseTimeCell(dateText);
     if (!time || !dateHeading?.dateCell) return null;

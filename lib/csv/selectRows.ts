@@ -60,10 +60,12 @@ export function createRowFilter(
     metricColumn && listDistinctValues(table, metricColumn).filter(isWeightMetric);
   return (row) => {
     const metricText = getCell(row, metricColumn);
-    if (weightMetrics && !weightMetrics.includes(metricText))
+    if (weightMetrics && !weightMetrics.includes(metricText)) {
       return { reason: 'otherMetric', text: metricText };
-    if (deletedColumn && TRUE_PATTERN.test(getCell(row, deletedColumn)))
+    }
+    if (deletedColumn && TRUE_PATTERN.test(getCell(row, deletedColumn))) {
       return { reason: 'markedDeleted' };
+    }
     return hasShiftedCells(row, table, weightColumn) ? { reason: 'extraCells' } : null;
   };
 }

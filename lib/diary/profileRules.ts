@@ -35,8 +35,9 @@ export function findBirthDateError(
   { kind, birthDate }: AgeDetails,
   { currentDate, allowsFormerChild }: AgeValidationOptions,
 ): BirthDateError | null {
-  if (!isCalendarDate(birthDate) || birthDate < MIN_BIRTH_DATE || birthDate > currentDate)
+  if (!isCalendarDate(birthDate) || birthDate < MIN_BIRTH_DATE || birthDate > currentDate) {
     return 'birthDateInvalid';
+  }
   const ageYears = getAgeYears(birthDate, currentDate);
   if (kind === 'adult') return ageYears < MIN_ADULT_AGE_YEARS ? 'tooYoungForAdult' : null;
   if (ageYears < MIN_CHILD_AGE_YEARS) return 'tooYoungForChild';

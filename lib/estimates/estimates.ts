@@ -30,8 +30,9 @@ export function estimateBodyFat(
 ): BodyFatEstimate {
   const ageYears = getAgeYears(birthDate, measuredAt);
   const bmi = calculateBmi(weightKg, heightCm);
-  if (!isInRange(ageYears, BODY_FAT_AGE_RANGE) || !isInRange(roundBmi(bmi), BODY_FAT_BMI_RANGE))
+  if (!isInRange(ageYears, BODY_FAT_AGE_RANGE) || !isInRange(roundBmi(bmi), BODY_FAT_BMI_RANGE)) {
     return { status: 'outsideRange' };
+  }
   return {
     status: 'estimated',
     bodyFatPercent: 1.2 * bmi + 0.23 * ageYears - (sex === 'male' ? 10.8 : 0) - 5.4,

@@ -34,8 +34,9 @@ export function forecastGoal(
   const latestDate = entries.at(-1)?.measuredAt ?? currentDate;
   const elapsedDays = countDaysBetween(latestDate, currentDate);
   if (elapsedDays > MAX_GAP_DAYS) return { status: 'noRecentEntries' };
-  if (!rate || rate.dayCount < MIN_FORECAST_DAY_COUNT || rate.spanDays < MIN_FORECAST_SPAN_DAYS)
+  if (!rate || rate.dayCount < MIN_FORECAST_DAY_COUNT || rate.spanDays < MIN_FORECAST_SPAN_DAYS) {
     return { status: 'tooFewEntries' };
+  }
 
   const isClear = rate.lowerRateKg >= MIN_WEEKLY_RATE_KG || rate.upperRateKg <= -MIN_WEEKLY_RATE_KG;
   const paceKg = Math.abs(rate.rateKg);

@@ -17,8 +17,9 @@ export function getDefaultUnits({
   measurementSystem,
 }: Pick<DeviceLocale, 'regionCode' | 'measurementSystem'>): UnitPreferences {
   // Older systems never report `uk`, so the region decides as well.
-  if (measurementSystem === 'uk' || regionCode === 'GB')
+  if (measurementSystem === 'uk' || regionCode === 'GB') {
     return { weightUnit: 'st', heightUnit: 'ftin' };
+  }
   if (measurementSystem === 'us' || (measurementSystem === null && regionCode === 'US')) {
     return { weightUnit: 'lb', heightUnit: 'ftin' };
   }

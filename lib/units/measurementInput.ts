@@ -55,8 +55,9 @@ export function createMeasurementInput(
 }
 
 export function parseMeasurementInput(input: MeasurementInput): MeasurementResult {
-  if (input.exactMetricValue !== null)
+  if (input.exactMetricValue !== null) {
     return { status: 'valid', metricValue: input.exactMetricValue };
+  }
 
   const { major } = UNIT_DEFINITIONS[input.unit];
   const majorText = major ? input.majorText.trim() : '';
@@ -82,8 +83,9 @@ export function convertMeasurementInput(
 ): MeasurementInput {
   if (input.unit === unit) return input;
   const result = parseMeasurementInput(input);
-  if (result.status === 'valid')
+  if (result.status === 'valid') {
     return createMeasurementInput(result.metricValue, unit, decimalSeparator);
+  }
   // Both parts stay visible, so that an invalid "11 st 14 lb" does not become a valid 14 kg.
   return { ...input, unit, majorText: '', baseText: `${input.majorText} ${input.baseText}`.trim() };
 }

@@ -86,8 +86,9 @@ export function createStoreBilling(): Billing {
     },
     async restore() {
       const localResult = await getEntitlement();
-      if (localResult.status === 'unreachable' || localResult.entitlement.active)
+      if (localResult.status === 'unreachable' || localResult.entitlement.active) {
         return localResult;
+      }
       // No timeout applies, because the App Store can wait for the user to sign in.
       return restorePurchases().then(getEntitlement, () => UNREACHABLE);
     },

@@ -47,8 +47,9 @@ async function queryAppStoreEntitlement(): Promise<StoreEntitlement> {
       expirationDateIOS ?? 0,
       renewalInfoIOS?.gracePeriodExpirationDate ?? 0,
     );
-    if (accessEndTime > Date.now())
+    if (accessEndTime > Date.now()) {
       return { active: true, productId, expiresAt: new Date(accessEndTime).toISOString() };
+    }
   }
   return NO_SUBSCRIPTION;
 }

@@ -133,18 +133,21 @@ export function createProfileActions(dependencies: DiaryDependencies): ProfileAc
 
     updateProfile: (profileId, details, options) =>
       runOnDiary<SaveProfileResult>(dependencies, profileId, async (diary, writer) => {
-        if (details.kind !== diary.profile.kind && diary.entries.length > 0)
+        if (details.kind !== diary.profile.kind && diary.entries.length > 0) {
           return { status: 'kindLocked' };
+        }
         const error = findDetailsError(details, diary.profile.kind === 'child', profileId);
         if (error) return { status: error };
         const changesAgeRange =
           details.kind !== diary.profile.kind || details.birthDate !== diary.profile.birthDate;
         // Unreadable entries cannot be checked against the new age range.
-        if (changesAgeRange && diary.unreadableMonths.length > 0)
+        if (changesAgeRange && diary.unreadableMonths.length > 0) {
           return { status: 'unreadableData' };
+        }
         const removed = findEntriesOutsideAgeRange(diary.entries, details);
-        if (removed.length > 0 && !options?.deletesEntries)
+        if (removed.length > 0 && !options?.deletesEntries) {
           return { status: 'entriesOutsideAgeRange' };
+        }
 
         const normalizedDetails = normalizeDetails(details);
         const linkChanges = normalizedDetails.isDeviceOwner ? {} : NO_HEALTH_LINK;

@@ -39,8 +39,9 @@ async function writeEntry(dependencies: HealthDependencies, entry: Entry): Promi
   }
   if (lookup.status !== 'found') return;
   const logResult = await logSamples(dependencies, entry.profileId, [lookup.sample]);
-  if (logResult.status === 'saved')
+  if (logResult.status === 'saved') {
     await dependencies.diaryStore.setHealthSampleId(entry, lookup.sample.id);
+  }
 }
 
 /** An entry that fails at any step stays unsynced, and the next call retries it. */

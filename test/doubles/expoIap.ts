@@ -37,8 +37,9 @@ export function createPurchase(overrides) {
 }
 
 function createPlayProduct(id) {
-  if (!appStore.knownSkus.includes(id))
+  if (!appStore.knownSkus.includes(id)) {
     return { id, platform: 'android', displayPrice: '', subscriptionOffers: [] };
+  }
   const trialPhase = {
     recurrenceMode: 2,
     formattedPrice: 'Free',
@@ -78,8 +79,9 @@ export const purchaseErrorListener = (listener) => addListener(errorListeners, l
 export const deepLinkToSubscriptions = jest.fn();
 
 export async function initConnection() {
-  if (!appStore.isReachable && Platform.OS === 'android')
+  if (!appStore.isReachable && Platform.OS === 'android') {
     throw Object.assign(new Error('Not connected'), { code: 'init-connection' });
+  }
   return appStore.isReachable;
 }
 
@@ -120,8 +122,9 @@ export async function requestPurchase({ request }) {
 
 export async function finishTransaction({ purchase }) {
   appStore.finishedIds.push(purchase.id);
-  if (Platform.OS === 'android')
+  if (Platform.OS === 'android') {
     appStore.purchases.find(({ id }) => id === purchase.id).isAcknowledgedAndroid = true;
+  }
 }
 
 export async function getAvailablePurchases() {

@@ -39,8 +39,9 @@ export default {
       notificationSystem.allowsExactAlarms;
     const hasChannel = notificationSystem.channelIds.includes(notification.android.channelId);
     // On Android the call resolves even if nothing is scheduled.
-    if (Platform.OS === 'ios' || (isAlarmAllowed && hasChannel))
+    if (Platform.OS === 'ios' || (isAlarmAllowed && hasChannel)) {
       notificationSystem.scheduledById[id] = { notification, trigger };
+    }
     return id;
   },
   cancelNotification: async (id) => delete notificationSystem.scheduledById[id],

@@ -16,8 +16,9 @@ function readGeneratedFile(relativePath) {
 
 beforeAll(() => {
   projectDirectory = mkdtempSync(path.join(tmpdir(), 'stonecrop-prebuild-'));
-  for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
+  }
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
   runExpoCommand([
     'prebuild',

@@ -202,3 +202,13 @@ it('refuses an entry for today from a child who has turned 20', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/outside this profile’s ages/);
 });
+
+it('shows an error after a unit change removes the focused field', async () => {
+  await renderApp({ diaries: [ADULT_DIARY] });
+  await selectRadio('Stones and pounds');
+  await typeText('Weight in stones', '99');
+
+  await selectRadio('Kilograms');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter the weight as a number.');
+});
