@@ -13,7 +13,7 @@ import { UnitToggle } from './UnitToggle';
 import type { MeasurementField } from './useMeasurementField';
 
 const TILE_HEIGHT = 58;
-const MIN_TILE_WIDTH = 120;
+const MIN_TILE_WIDTH = 112;
 
 interface HeightFieldProps {
   /** Remembers the unit toggle. */

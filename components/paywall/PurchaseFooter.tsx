@@ -13,8 +13,8 @@ import { PLAN_LABELS } from './planText';
 import type { Paywall, TransactionStatus } from './usePaywall';
 
 const STATUS_LINES: Record<TransactionStatus, StatusLineProps> = {
-  purchasing: { icon: 'card-outline', tone: 'neutral', text: 'Waiting for the store…' },
-  restoring: { icon: 'refresh', tone: 'neutral', text: 'Checking your store account…' },
+  purchasing: { icon: 'card-outline', tone: 'info', text: 'Waiting for the store…' },
+  restoring: { icon: 'refresh', tone: 'info', text: 'Checking your store account…' },
   pending: {
     icon: 'hourglass-outline',
     tone: 'info',
@@ -22,7 +22,7 @@ const STATUS_LINES: Record<TransactionStatus, StatusLineProps> = {
   },
   cancelled: {
     icon: 'close-circle-outline',
-    tone: 'neutral',
+    tone: 'info',
     text: 'Purchase cancelled. You weren’t charged.',
   },
   refused: {

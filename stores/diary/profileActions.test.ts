@@ -66,3 +66,20 @@ it('removes every key of a deleted profile', async () => {
     'stonecrop/settings',
   ]);
 });
+
+it('restores the excluded entries if the new birth date cannot be written', async () => {
+  const { services, diaryStore, profileId } = await setUpStores({ diaries: [ADULT_DIARY] });
+  const diariesBefore = await readStoredDiaries(services);
+  const { setItem } = services.keyValueStorage;
+  services.keyValueStorage.setItem = (key, text) =>
+    key.endsWith('/details') ? Promise.reject(new Error('Disk full')) : setItem(key, text);
+
+  const result = await diaryStore.updateProfile(
+    profileId,
+    { ...ADULT, birthDate: '1999-01-01' },
+    { deletesEntries: true },
+  );
+
+  expect(result).toEqual({ status: 'writeFailed' });
+  expect(await readStoredDiaries(services)).toEqual(diariesBefore);
+});

@@ -153,9 +153,15 @@ export function createProfileActions(dependencies: DiaryDependencies): ProfileAc
         const linkChanges = normalizedDetails.isDeviceOwner ? {} : NO_HEALTH_LINK;
         const profile = { ...diary.profile, ...normalizedDetails, ...linkChanges };
         // Entries are removed first, so that no stored entry is ever outside its profile's age range.
-        await writeEntryChanges({ store, writer, diary }, { removed });
-        await demotePreviousOwner(writer, profile);
-        await replaceProfile(writer, profile);
+        try {
+          await writeEntryChanges({ store, writer, diary }, { removed });
+          await demotePreviousOwner(writer, profile);
+          await replaceProfile(writer, profile);
+        } catch (writeError) {
+          // The old birth date remains, so the affected months get their original content back.
+          await writeEntryChanges({ store, writer, diary }, { removed, added: removed });
+          throw writeError;
+        }
         return { status: 'saved', profile };
       }),
 
