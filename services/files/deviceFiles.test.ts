@@ -66,7 +66,15 @@ it('shares a PDF under the given name', async () => {
   ]);
 });
 
-it('deletes cached exports, and tolerates their absence', async () => {
+it('deletes cached exports', async () => {
+  await deviceFiles.shareCsv('diary.csv', 'text');
+
+  deviceFiles.deleteCachedExports();
+
+  expect(contentsByUri.size).toBe(0);
+});
+
+it('tolerates a second deletion of cached exports', async () => {
   await deviceFiles.shareCsv('diary.csv', 'text');
 
   deviceFiles.deleteCachedExports();

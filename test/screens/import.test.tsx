@@ -22,9 +22,14 @@ it('previews the destination, range and counts without writing', async () => {
   expect(await readStoredEntries(services)).toHaveLength(1);
 });
 
-it('blocks the import until an unknown unit is chosen, then shows the result', async () => {
+it('blocks the import until an unknown unit is chosen', async () => {
   await reviewFile('Date,Weight\n2026-03-02,162.4');
+
   expect(screen.getByRole('button', { name: 'Answer to continue' })).toBeDisabled();
+});
+
+it('previews the import in the chosen unit', async () => {
+  await reviewFile('Date,Weight\n2026-03-02,162.4');
 
   await selectRadio('lb');
 

@@ -4,6 +4,7 @@ import { renderApp, restartApp } from '@/test/support/renderApp';
 import { ADULT, CHILD, createMeasurement, FORMER_CHILD, US_LOCALE } from '@/test/support/testData';
 import { readStoredDiaries, readStoredEntries } from '@/test/support/testServices';
 import {
+  deleteAllData,
   fillProfileForm,
   openProfileEditor,
   pickDate,
@@ -74,16 +75,26 @@ describe('profiles', () => {
     expect(screen.getByText('Sam will no longer be the device owner.')).toBeVisible();
   });
 
-  it('lists the entries that a new birth date excludes, and deletes them once confirmed', async () => {
+  async function submitLaterBirthDate() {
     const services = await renderApp({ diaries: FAMILY });
     await openProfileEditor('Maya');
     await pickDate(services, /^Birth date/, '2021-01-08');
-
     await pressButton('Save profile');
+    return services;
+  }
+
+  it('asks before it deletes the entries that a new birth date excludes', async () => {
+    const services = await submitLaterBirthDate();
+
     expect(screen.getByText('1 Feb 2022')).toBeVisible();
     expect(await readStoredEntries(services)).toHaveLength(2);
+  });
+
+  it('deletes the excluded entries once confirmed', async () => {
+    const services = await submitLaterBirthDate();
 
     await pressButton('Delete and save');
+
     expect(await readStoredEntries(services)).toMatchObject([{ measuredAt: '2026-02-01' }]);
   });
 
@@ -153,7 +164,7 @@ describe('settings', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#f8fafc' });
   });
 
-  it('removes the diary and cached exports, and returns to onboarding, on Delete all data', async () => {
+  it('removes the diary and cached exports on Delete all data', async () => {
     const services = await renderApp({ diaries: FAMILY });
     await openSettings();
     await pressButton('Delete all data');
@@ -161,8 +172,15 @@ describe('settings', () => {
 
     await pressButton('Delete');
 
-    expect(screen.getByText('Before you start')).toBeVisible();
     expect(await readStoredDiaries(services)).toEqual([]);
     expect(services.files.deleteCachedExports).toHaveBeenCalledTimes(1);
+  });
+
+  it('returns to onboarding on Delete all data', async () => {
+    await renderApp({ diaries: FAMILY });
+
+    await deleteAllData();
+
+    expect(screen.getByText('Before you start')).toBeVisible();
   });
 });
