@@ -6,7 +6,6 @@ export function readBrowserLocale(): DeviceLocale {
   }).resolvedOptions();
   const numberParts = new Intl.NumberFormat(languageTag).formatToParts(12345.6);
   return {
-    languageTag,
     regionCode: new Intl.Locale(languageTag).region ?? null,
     measurementSystem: null,
     decimalSeparator: numberParts.find((part) => part.type === 'decimal')?.value ?? '.',

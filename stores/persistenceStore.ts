@@ -29,7 +29,7 @@ interface PersistenceDependencies {
   /** The stores that `deleteAllData` empties. */
   erasableStores: readonly PersistentStore[];
   /** Removes what the app keeps outside key-value storage. Must not reject. */
-  deleteExternalData: () => Promise<void> | void;
+  deleteExternalData: () => Promise<void>;
 }
 
 const RETAINED_KEYS = [FORMAT_VERSION_KEY, SETTINGS_KEY, ENTITLEMENT_KEY];

@@ -3,6 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 
+import {
+  getProgressAccessibilityProps,
+  type Progress,
+} from '@/components/ui/progressAccessibility';
 import { usePalette } from '@/context/ThemeProvider';
 
 const DIAMETER = 188;
@@ -15,13 +19,11 @@ const ANIMATION_DURATION_MS = 700;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-interface ProgressRingProps extends PropsWithChildren {
-  label: string;
-  /** In [0, 1]. */
-  completedFraction: number;
-}
-
-export function ProgressRing({ label, completedFraction, children }: ProgressRingProps): ReactNode {
+export function ProgressRing({
+  label,
+  completedFraction,
+  children,
+}: PropsWithChildren<Progress>): ReactNode {
   const palette = usePalette();
   const animatedFraction = useSharedValue(0);
   const arcProps = useAnimatedProps(() => ({
@@ -34,12 +36,7 @@ export function ProgressRing({ label, completedFraction, children }: ProgressRin
 
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(100 * completedFraction)}
+      {...getProgressAccessibilityProps({ label, completedFraction })}
       className="items-center justify-center self-center"
       style={{ width: DIAMETER, height: DIAMETER }}
     >

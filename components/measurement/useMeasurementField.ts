@@ -18,7 +18,7 @@ import type { Unit } from '@/lib/units/units';
 
 import { describeMeasurementError } from './measurementMessages';
 
-/** The form value of a weight or height field. Null until the user edits it: it then shows the prefill. */
+/** The form value of a weight or height field. Null while it is unedited and shows the prefill. */
 export type MeasurementFieldValue = MeasurementInput | null;
 
 export interface MeasurementField {

@@ -1,7 +1,7 @@
 import { calculateBmi } from '@/lib/bmi/bmi';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 
-import { getEntriesBetween } from './entryList';
+import { getDayEntries } from './entryList';
 import type { Entry, EntrySource, Measurement, Timestamp } from './types';
 
 /** A measurement to store, with kg and cm already rounded by `convertToMetric`. */
@@ -32,7 +32,7 @@ export function createEntries(drafts: readonly EntryDraft[], origin: EntryOrigin
   return drafts.map(({ measuredAt, weightKg, heightCm, healthSampleId }) => {
     const lastTimestamp =
       lastTimestampsByDate.get(measuredAt) ??
-      getEntriesBetween(origin.entries, measuredAt, measuredAt).at(-1)?.createdAt;
+      getDayEntries(origin.entries, measuredAt).at(-1)?.createdAt;
     const createdAt = getNextTimestamp(currentTimestamp, lastTimestamp);
     lastTimestampsByDate.set(measuredAt, createdAt);
     return {

@@ -28,6 +28,10 @@ export function getEntriesBetween(
   return entries.slice(dateBisector.left(entries, startDate), dateBisector.right(entries, endDate));
 }
 
+export function getDayEntries(entries: readonly Entry[], date: CalendarDate): Entry[] {
+  return getEntriesBetween(entries, date, date);
+}
+
 export function getMonthEntries(entries: readonly Entry[], month: CalendarMonth): Entry[] {
   return getEntriesBetween(entries, `${month}-01`, `${month}-31`);
 }

@@ -5,7 +5,7 @@ import { isInRange, type Range } from '@/lib/math/range';
 import { roundHalfUp } from '@/lib/math/rounding';
 import { HEIGHT_LIMITS_CM, WEIGHT_LIMITS_KG } from '@/lib/units/limits';
 
-import { getEntriesBetween } from './entryList';
+import { getDayEntries } from './entryList';
 import { getEntryDateRange, type AgeDetails } from './profileRules';
 import type { Entry, Measurement, ProfileWithEntries, WeightEntry } from './types';
 
@@ -54,7 +54,7 @@ export function findDuplicateEntry(
   entries: readonly Entry[],
   measurement: WeightEntry,
 ): Entry | undefined {
-  const dayEntries = getEntriesBetween(entries, measurement.measuredAt, measurement.measuredAt);
+  const dayEntries = getDayEntries(entries, measurement.measuredAt);
   return dayEntries.find((entry) => isDuplicate(entry, measurement));
 }
 
@@ -89,7 +89,7 @@ export function partitionMeasurements<Item extends Measurement>(
   for (const measurement of measurements) {
     const { measuredAt } = measurement;
     const dayMeasurements =
-      measurementsByDate.get(measuredAt) ?? getEntriesBetween(entries, measuredAt, measuredAt);
+      measurementsByDate.get(measuredAt) ?? getDayEntries(entries, measuredAt);
     const error = findDateError(measuredAt, dateRange, currentDate) ?? findValueError(measurement);
     if (error) {
       partition.rejected.push({ measurement, error });

@@ -3,7 +3,6 @@ import type { UnitPreferences } from '@/lib/units/units';
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
 export interface DeviceLocale {
-  languageTag: string;
   regionCode: string | null;
   measurementSystem: 'metric' | 'us' | 'uk' | null;
   decimalSeparator: string;

@@ -16,7 +16,6 @@ const WARM_UP_ENTRY_COUNT = 200;
 
 export interface TrendPoint {
   measuredAt: CalendarDate;
-  epochDay: number;
   trendWeightKg: number;
 }
 
@@ -78,7 +77,7 @@ export function calculateWeightTrend(entries: readonly WeightEntry[]): TrendPoin
     const estimate: Estimate = later
       ? smoothState(state, later.epochDay - epochDay, later.estimate)
       : state;
-    points.push({ measuredAt, epochDay, trendWeightKg: estimate.level });
+    points.push({ measuredAt, trendWeightKg: estimate.level });
     later = isRestart ? null : { epochDay, estimate };
   }
   return points.reverse();

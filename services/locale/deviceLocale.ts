@@ -6,7 +6,6 @@ export function readDeviceLocale(): DeviceLocale {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
   return {
-    languageTag: locale.languageTag,
     regionCode: locale.regionCode,
     measurementSystem: locale.measurementSystem,
     decimalSeparator: locale.decimalSeparator ?? '.',

@@ -1,7 +1,7 @@
 import { forEachBatch, type ProgressListener } from '@/lib/async/batches';
 import { getCalendarDate } from '@/lib/dates/calendarDate';
 import { createEntries, reviseEntry, type EntryDraft } from '@/lib/diary/entryFactory';
-import { getEntriesBetween } from '@/lib/diary/entryList';
+import { getDayEntries } from '@/lib/diary/entryList';
 import {
   findDuplicateEntry,
   exceedsTotalLimit,
@@ -111,11 +111,7 @@ export function createEntryActions(dependencies: DiaryDependencies): EntryAction
     previousEntry: Entry,
     measurement: Measurement,
   ): Promise<SaveEntryResult> {
-    const dayEntries = getEntriesBetween(
-      diary.entries,
-      measurement.measuredAt,
-      measurement.measuredAt,
-    );
+    const dayEntries = getDayEntries(diary.entries, measurement.measuredAt);
     const otherEntries = dayEntries.filter((entry) => entry !== previousEntry);
     const rejection = findRejection({ ...diary, entries: otherEntries }, measurement);
     if (rejection) return { status: rejection };

@@ -76,12 +76,12 @@ export function createProfileActions(dependencies: DiaryDependencies): ProfileAc
     allowsFormerChild: boolean,
     profileId?: string,
   ): DetailsError | null {
+    const normalizedDetails = normalizeDetails(details);
     // Import identifies a profile by name, kind and birth date, so two equal ones would merge on restore.
     const isDuplicate = store
       .getState()
       .diaries.some(
-        ({ profile }) =>
-          profile.id !== profileId && isSameProfile(profile, normalizeDetails(details)),
+        ({ profile }) => profile.id !== profileId && isSameProfile(profile, normalizedDetails),
       );
     if (isDuplicate) return 'duplicateProfile';
     const currentDate = getCalendarDate(getCurrentTime());

@@ -1,7 +1,6 @@
 export const CURRENT_DATE = '2027-01-08';
 
 export const METRIC_LOCALE = {
-  languageTag: 'en-IE',
   regionCode: 'IE',
   measurementSystem: 'metric',
   decimalSeparator: '.',
@@ -12,7 +11,6 @@ export const METRIC_LOCALE = {
 
 export const US_LOCALE = {
   ...METRIC_LOCALE,
-  languageTag: 'en-US',
   regionCode: 'US',
   measurementSystem: 'us',
   dateOrder: 'mdy',
@@ -21,7 +19,6 @@ export const US_LOCALE = {
 
 export const GERMAN_LOCALE = {
   ...METRIC_LOCALE,
-  languageTag: 'de-DE',
   regionCode: 'DE',
   decimalSeparator: ',',
   groupSeparator: '.',
